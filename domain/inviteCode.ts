@@ -1,0 +1,24 @@
+/** No 0, O, 1 or I, which are misread for each other. */
+export const INVITE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+export const INVITE_LENGTH = 8;
+
+/** Accepts any case, with spaces or dashes. */
+export function normalizeInviteCode(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[\s\p{Pd}\p{Cf}]/gu, '');
+}
+
+export function formatInviteCode(code: string): string {
+  return `${code.slice(0, INVITE_LENGTH / 2)} ${code.slice(INVITE_LENGTH / 2)}`;
+}
+
+/** The code travels in the fragment, which a browser never sends to a server. */
+export function inviteLink(serverAddress: string, code: string): string {
+  return `${serverAddress}/#code=${code}`;
+}
+
+export function codeOfInviteLink(link: string): string | null {
+  return /#code=(\w+)/.exec(link)?.[1] ?? null;
+}

@@ -1,0 +1,30 @@
+const SPELT_OUT: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
+
+/**
+ * One form for all the ways of typing the same German: any case or Unicode form,
+ * ae for ä, ss for ß, accents, punctuation and spacing aside. "a" stays apart from "ä".
+ */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[äöüß]/g, letter => SPELT_OUT[letter] ?? letter)
+    .normalize('NFD')
+    .replace(/[\p{M}\p{Cf}'’`]/gu, '')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+const LEADING_ARTICLE = /^(der|die|das|ein|eine)\s+(?=\S)/i;
+
+export function withoutArticle(text: string): string {
+  return text.trim().replace(LEADING_ARTICLE, '');
+}
+
+const FIRST_GRAPHEME = /^(tsch|sch|ch|pf|ph|qu|ei|ai|au|eu|äu|\p{L}|\p{N})/iu;
+
+/** The letters that spell the first sound (Sch, Pf, Ei), past an article or a quotation mark. */
+export function firstGrapheme(text: string): string {
+  const start = withoutArticle(text.normalize('NFC').replace(/^[^\p{L}\p{N}]+/u, ''));
+  return FIRST_GRAPHEME.exec(start)?.[0] ?? '';
+}

@@ -1,0 +1,46 @@
+export const SEVERITIES = ['mild', 'moderate', 'severe'] as const;
+export type Severity = (typeof SEVERITIES)[number];
+
+export const LAYOUT_SIDES = ['full', 'left', 'right'] as const;
+export type LayoutSide = (typeof LAYOUT_SIDES)[number];
+
+/** What the patient's own device needs to know about them. */
+export interface PatientSettings {
+  id: string;
+  pseudonym: string;
+  apraxia: boolean;
+  /** The part of the screen to keep to, for a loss of the visual field. */
+  layoutSide: LayoutSide;
+  /** Whether the drawn mouth stands in where an item has no video. */
+  mouthAnimation: boolean;
+  deletionRequestedAt: string | null;
+}
+
+export interface Patient extends PatientSettings {
+  therapistId: string;
+  userId: string | null;
+  severity: Severity;
+  interests: string[];
+  /** Only in the answer that made it: the server keeps a hash. */
+  inviteCode: string | null;
+  inviteExpiresAt: string | null;
+}
+
+export interface PatientOverview extends Patient {
+  lastActivityAt: string | null;
+  weekSeconds: number;
+  assignedSetCount: number;
+  deviceCount: number;
+}
+
+export interface Invite {
+  inviteCode: string;
+  inviteExpiresAt: string;
+}
+
+export interface PairedDevice {
+  id: string;
+  name: string | null;
+  pairedAt: string;
+  lastSeenAt: string;
+}

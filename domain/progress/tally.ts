@@ -1,0 +1,95 @@
+import { AREAS, type Area } from '../model/practiceSet';
+import type { Attempt, Day, SessionDigest, Tally } from '../model/session';
+import { chartMondays, isoWeekOf, shiftDay } from './calendar';
+
+export type Outcome = Pick<Attempt, 'correct' | 'tries' | 'optionCount'>;
+
+export const EMPTY_TALLY: Tally = {
+  attempts: 0,
+  correct: 0,
+  scored: 0,
+  firstTry: 0,
+  firstTryUnaided: 0,
+  helped: 0,
+};
+
+/** Between two options the retry cannot fail, so it earns no point in a set's score. */
+export function isScored({ correct, tries, optionCount }: Outcome): boolean {
+  return correct && !(tries === 2 && optionCount === 2);
+}
+
+export function tallyOf(attempt: Outcome & Pick<Attempt, 'helpsUsed'>): Tally {
+  const firstTry = attempt.correct && attempt.tries === 1;
+  const helped = attempt.helpsUsed.length > 0;
+  return {
+    attempts: 1,
+    correct: Number(attempt.correct),
+    scored: Number(isScored(attempt)),
+    firstTry: Number(firstTry),
+    firstTryUnaided: Number(firstTry && !helped),
+    helped: Number(helped),
+  };
+}
+
+export function sumTallies(tallies: readonly Tally[]): Tally {
+  const sum = { ...EMPTY_TALLY };
+  for (const tally of tallies) {
+    sum.attempts += tally.attempts;
+    sum.correct += tally.correct;
+    sum.scored += tally.scored;
+    sum.firstTry += tally.firstTry;
+    sum.firstTryUnaided += tally.firstTryUnaided;
+    sum.helped += tally.helped;
+  }
+  return sum;
+}
+
+export function withAttempt(tallyByDay: Record<Day, Tally>, attempt: Attempt): Record<Day, Tally> {
+  return {
+    ...tallyByDay,
+    [attempt.day]: sumTallies([tallyByDay[attempt.day] ?? EMPTY_TALLY, tallyOf(attempt)]),
+  };
+}
+
+export function sessionTally(session: Pick<SessionDigest, 'tallyByDay'>): Tally {
+  return sumTallies(Object.values(session.tallyByDay));
+}
+
+/** A whole percentage of the attempts; null without any, since no practice is not 0 %. */
+export function percentOf(tally: Tally, count: keyof Tally): number | null {
+  return tally.attempts === 0 ? null : Math.round((100 * tally[count]) / tally.attempts);
+}
+
+export interface WeekTally {
+  isoWeek: string;
+  monday: Day;
+  tally: Tally;
+}
+
+/** For each area, the charted weeks up to the week of `today`, oldest first. */
+export function weeksByArea(
+  sessions: readonly Pick<SessionDigest, 'area' | 'tallyByDay'>[],
+  today: Day,
+): Record<Area, WeekTally[]> {
+  const weeks = chartMondays(today).map(monday => ({
+    monday,
+    sunday: shiftDay(monday, 6),
+    isoWeek: isoWeekOf(monday),
+  }));
+  const entries = AREAS.map((area): [Area, WeekTally[]] => {
+    const days = sessions
+      .filter(session => session.area === area)
+      .flatMap(session => Object.entries(session.tallyByDay));
+    return [
+      area,
+      weeks.map(({ monday, sunday, isoWeek }) => ({
+        isoWeek,
+        monday,
+        tally: sumTallies(
+          days.filter(([day]) => day >= monday && day <= sunday).map(([, tally]) => tally),
+        ),
+      })),
+    ];
+  });
+  return Object.fromEntries(entries) as Record<Area, WeekTally[]>;
+}

@@ -1,0 +1,4 @@
+module.exports = {
+  testTimeout: 60000,
+  projects: ['<rootDir>/test/jest/node.config.js'],
+};
