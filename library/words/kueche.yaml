@@ -1,0 +1,790 @@
+category: Küche
+groups:
+  Geschirr:
+    - word: Geschirr
+      article: das
+      split: Ge-schirr
+      stress: 2
+      ipa: ɡəˈʃɪʁ
+      band: 4
+      interests: [Haushalt, Kochen]
+      example: Das gute Geschirr holen wir nur an Feiertagen heraus.
+      visible: [Regal]
+      close: [Besteck]
+    - word: Teller
+      article: der
+      split: Tel-ler
+      stress: 1
+      ipa: ˈtɛlɐ
+      band: 5
+      interests: [Haushalt, Kochen]
+      example: Stell bitte noch einen Teller auf den Tisch.
+      boss: plate01b
+      broader: [Geschirr]
+      lookalikes: [Schale]
+      close: [Tasse, Schüssel, Glas]
+    - word: Tasse
+      article: die
+      split: Tas-se
+      stress: 1
+      ipa: ˈtasə
+      band: 5
+      interests: [Haushalt, Kochen]
+      example: Das ist meine liebste Tasse.
+      boss: mug01
+      alternatives: [Kaffeetasse, Becher]
+      broader: [Geschirr]
+      lookalikes: [Thermobecher, Becher]
+      close: [Glas, Teller]
+    - word: Schüssel
+      article: die
+      split: Schüs-sel
+      stress: 1
+      ipa: ˈʃʏsl̩
+      band: 4
+      interests: [Kochen, Haushalt]
+      example: Ich rühre den Teig in einer großen Schüssel.
+      drawing: bowl-with-spoon
+      boss: bowl01
+      alternatives: [Schale]
+      broader: [Geschirr]
+      visible: [Löffel, Glas]
+      lookalikes: [Schale]
+      close: [Teller, Tasse, Topf]
+    - word: Schale
+      article: die
+      split: Scha-le
+      stress: 1
+      ipa: ˈʃaːlə
+      band: 3
+      interests: [Haushalt, Kochen]
+      example: In der Schale liegen ein paar Nüsse.
+      alternatives: [Schüssel, Schälchen]
+      broader: [Geschirr]
+      close: [Tasse, Glas]
+    - word: Soßenschüssel
+      article: die
+      split: So-ßen-schüs-sel
+      stress: 1
+      ipa: ˈzoːsn̩ˌʃʏsl̩
+      band: 1
+      interests: [Kochen, Feste]
+      example: Die Soßenschüssel steht neben dem Braten.
+      boss: gravyboat
+      alternatives: [Sauciere, Soßiere]
+      broader: [Schüssel]
+      lookalikes: [Kanne, Schale]
+      close: [Teller, Tasse]
+    - word: Kanne
+      article: die
+      split: Kan-ne
+      stress: 1
+      ipa: ˈkanə
+      band: 3
+      interests: [Haushalt, Kochen]
+      example: In der Kanne ist noch Saft.
+      boss: pitcher02b
+      alternatives: [Krug, Saftkanne]
+      broader: [Geschirr]
+      lookalikes: [Gießkanne, Thermobecher, Krug]
+      close: [Tasse, Flasche]
+    - word: Teekanne
+      article: die
+      split: Tee-kan-ne
+      stress: 1
+      ipa: ˈteːˌkanə
+      band: 2
+      interests: [Haushalt, Kochen]
+      example: Die Teekanne steht auf dem Stövchen.
+      drawing: teapot
+      alternatives: [Kanne]
+      broader: [Kanne]
+      visible: [Tischdecke]
+      lookalikes: [Kaffeekanne, Krug]
+      close: [Tasse, Schüssel]
+    - word: Kaffeekanne
+      article: die
+      split: Kaf-fee-kan-ne
+      stress: 1
+      ipa: ˈkafeˌkanə
+      band: 2
+      interests: [Haushalt, Kochen]
+      example: Die Kaffeekanne ist schon wieder leer.
+      boss: coffeepot03a
+      alternatives: [Kanne, Glaskanne]
+      broader: [Kanne]
+      visible: [Glas]
+      lookalikes: [Krug, Kaffee, Thermoskanne]
+      close: [Tasse, Flasche]
+    - word: Krug
+      article: der
+      split: Krug
+      stress: 1
+      ipa: kʁuːk
+      band: 2
+      interests: [Haushalt, Kochen]
+      example: Auf dem Tisch steht ein Krug mit Wasser.
+      alternatives: [Karaffe, Wasserkrug, Kanne]
+      broader: [Geschirr]
+      visible: [Glas, Wasser, Tisch]
+      close: [Flasche, Tasse]
+  Trinkgefäße und Behälter:
+    - word: Glas
+      article: das
+      split: Glas
+      stress: 1
+      ipa: ɡlaːs
+      band: 5
+      interests: [Haushalt, Feste, Kochen]
+      example: Mein Glas ist leer.
+      boss: martiniglass01b
+      alternatives: [Cocktailglas, Sektschale]
+      lookalikes: [Geschirr]
+      close: [Tasse, Teller]
+    - word: Becher
+      article: der
+      split: Be-cher
+      stress: 1
+      ipa: ˈbɛçɐ
+      band: 3
+      interests: [Haushalt, Feste]
+      example: Auf dem Fest bekommt jeder einen Becher.
+      drawing: cup-with-straw
+      boss: styrofoamcup
+      alternatives: [Trinkbecher, Pappbecher, Plastikbecher]
+      lookalikes: [Glas, Geschirr]
+      close: [Flasche, Teller, Schüssel]
+    - word: Flasche
+      article: die
+      split: Fla-sche
+      stress: 1
+      ipa: ˈflaʃə
+      band: 5
+      interests: [Einkaufen, Haushalt]
+      example: Auf diese Flasche gibt es Pfand.
+      boss: beerbottle
+      alternatives: [Bierflasche]
+      lookalikes: [Bier, Glas]
+      close: [Dose, Becher, Kanne]
+    - word: Bierkrug
+      article: der
+      split: Bier-krug
+      stress: 1
+      ipa: ˈbiːɐ̯ˌkʁuːk
+      band: 1
+      interests: [Feste, Fußball]
+      example: Der Bierkrug ist ein Andenken aus München.
+      boss: beermug01a
+      alternatives: [Bierglas, Maßkrug, Humpen, Krug]
+      broader: [Krug, Glas]
+      lookalikes: [Tasse]
+      close: [Flasche]
+    - word: Thermoskanne
+      article: die
+      split: Ther-mos-kan-ne
+      stress: 1
+      ipa: ˈtɛʁmɔsˌkanə
+      band: 2
+      interests: [Reisen, Haushalt]
+      example: In der Thermoskanne bleibt der Tee lange heiß.
+      alternatives: [Thermosflasche, Isolierkanne]
+      broader: [Kanne]
+      visible: [Becher]
+      lookalikes: [Thermobecher, Flasche]
+      close: [Teller, Dose]
+    - word: Thermobecher
+      article: der
+      split: Ther-mo-be-cher
+      stress: 1
+      ipa: ˈtɛʁmoˌbɛçɐ
+      band: 1
+      interests: [Reisen, Haushalt]
+      example: Den Kaffee nehme ich im Thermobecher mit.
+      boss: travelmug
+      alternatives: [Isolierbecher, Becher]
+      broader: [Becher]
+      close: [Flasche, Glas]
+    - word: Dose
+      article: die
+      split: Do-se
+      stress: 1
+      ipa: ˈdoːzə
+      band: 3
+      interests: [Einkaufen, Kochen]
+      example: Ich bekomme die Dose nicht auf.
+      drawing: canned-food
+      boss: sardinecan
+      alternatives: [Konserve, Konservendose, Büchse, Fischdose]
+      visible: [Tomaten]
+      close: [Flasche, Einmachglas]
+    - word: Einmachglas
+      article: das
+      split: Ein-mach-glas
+      stress: 1
+      ipa: ˈaɪ̯nmaxˌɡlaːs
+      band: 1
+      interests: [Kochen, Garten, Haushalt]
+      example: Die Gurken kommen in ein sauberes Einmachglas.
+      drawing: jar
+      alternatives: [Glas, Marmeladenglas, Schraubglas, Einweckglas]
+      broader: [Glas]
+      close: [Dose, Flasche]
+  Besteck:
+    - word: Besteck
+      article: das
+      split: Be-steck
+      stress: 2
+      ipa: bəˈʃtɛk
+      band: 3
+      interests: [Haushalt, Kochen]
+      example: Das Besteck liegt in der oberen Schublade.
+      drawing: fork-and-knife
+      close: [Teller, Teekanne]
+    - word: Messer
+      article: das
+      split: Mes-ser
+      stress: 1
+      ipa: ˈmɛsɐ
+      band: 5
+      interests: [Kochen, Haushalt]
+      example: Das Messer müsste mal geschliffen werden.
+      drawing: kitchen-knife
+      boss: breadknife
+      alternatives: [Küchenmesser, Brotmesser]
+      broader: [Besteck]
+      lookalikes: [Taschenmesser]
+      close: [Gabel, Löffel, Schere]
+    - word: Gabel
+      article: die
+      split: Ga-bel
+      stress: 1
+      ipa: ˈɡaːbl̩
+      band: 4
+      interests: [Kochen, Haushalt]
+      example: Die Gabel liegt links vom Teller.
+      boss: fork03c
+      broader: [Besteck]
+      lookalikes: [Mistgabel]
+      close: [Messer, Löffel]
+    - word: Löffel
+      article: der
+      split: Löf-fel
+      stress: 1
+      ipa: ˈlœfl̩
+      band: 4
+      interests: [Kochen, Haushalt]
+      example: Für die Suppe brauche ich einen Löffel.
+      drawing: spoon
+      boss: spoon01
+      alternatives: [Teelöffel, Esslöffel]
+      broader: [Besteck]
+      close: [Gabel, Messer]
+    - word: Stäbchen
+      article: die
+      plural: true
+      split: Stäb-chen
+      stress: 1
+      ipa: ˈʃtɛːpçən
+      band: 1
+      interests: [Reisen, Kochen]
+      example: Kannst du mit Stäbchen essen?
+      drawing: chopsticks
+      alternatives: [Essstäbchen]
+      broader: [Besteck]
+      lookalikes: [Zahnstocher, Trommelstöcke, Wattestäbchen]
+      close: [Löffel, Messer]
+    - word: Zahnstocher
+      article: die
+      plural: true
+      split: Zahn-sto-cher
+      stress: 1
+      ipa: ˈtsaːnˌʃtɔxɐ
+      band: 1
+      interests: [Haushalt, Feste]
+      example: Die Zahnstocher stecken in den Käsewürfeln.
+      visible: [Becher, Holz]
+      close: [Gabel, Korken]
+  Kochen und Braten:
+    - word: Topf
+      article: der
+      split: Topf
+      stress: 1
+      ipa: tɔpf
+      band: 4
+      interests: [Kochen, Haushalt]
+      example: Leg bitte den Deckel auf den Topf.
+      boss: cookingpot
+      alternatives: [Kochtopf, Bräter]
+      lookalikes: [Geschirr]
+      close: [Pfanne, Schüssel]
+    - word: Pfanne
+      article: die
+      split: Pfan-ne
+      stress: 1
+      ipa: ˈpfanə
+      band: 4
+      interests: [Kochen, Haushalt]
+      example: In dieser Pfanne brennt nichts an.
+      boss: fryingpan02a
+      alternatives: [Bratpfanne]
+      close: [Topf, Sieb]
+    - word: Kochlöffel
+      article: der
+      split: Koch-löf-fel
+      stress: 1
+      ipa: ˈkɔxˌlœfl̩
+      band: 2
+      interests: [Kochen]
+      example: Mit dem Kochlöffel rühre ich die Soße um.
+      boss: woodenspoon
+      alternatives: [Holzlöffel, Rührlöffel]
+      broader: [Löffel]
+      visible: [Holz]
+      lookalikes: [Kelle, Teigschaber]
+      close: [Schneebesen, Pfannenwender]
+    - word: Kelle
+      article: die
+      split: Kel-le
+      stress: 1
+      ipa: ˈkɛlə
+      band: 2
+      interests: [Kochen]
+      example: Noch eine Kelle Suppe, bitte!
+      boss: ladle02a
+      alternatives: [Suppenkelle, Schöpfkelle, Schöpflöffel]
+      broader: [Löffel]
+      close: [Schneebesen, Sieb]
+    - word: Pfannenwender
+      article: der
+      split: Pfan-nen-wen-der
+      stress: 1
+      ipa: ˈpfanənˌvɛndɐ
+      band: 1
+      interests: [Kochen]
+      example: Ich hebe das Ei mit dem Pfannenwender heraus.
+      boss: spatula03
+      alternatives: [Wender, Bratenwender]
+      lookalikes: [Teigschaber, Grillzange]
+      close: [Kelle, Schneebesen]
+    - word: Sieb
+      article: das
+      split: Sieb
+      stress: 1
+      ipa: ziːp
+      band: 2
+      interests: [Kochen]
+      example: Gieß die Brühe durch ein Sieb.
+      boss: sieve01b
+      alternatives: [Küchensieb, Teesieb]
+      close: [Trichter, Kelle]
+    - word: Grill
+      article: der
+      split: Grill
+      stress: 1
+      ipa: ɡʁɪl
+      band: 3
+      interests: [Garten, Feste, Kochen]
+      example: Im Sommer steht der Grill auf der Terrasse.
+      boss: barbecue03
+      alternatives: [Gasgrill]
+      close: [Herd, Pfanne]
+    - word: Grillzange
+      article: die
+      split: Grill-zan-ge
+      stress: 1
+      ipa: ˈɡʁɪlˌtsaŋə
+      band: 1
+      interests: [Kochen, Garten]
+      example: Wende die Würstchen mit der Grillzange.
+      boss: tongs01b
+      alternatives: [Zange, Küchenzange]
+      broader: [Zange]
+      lookalikes: [Grill]
+      close: [Kelle, Gabel]
+    - word: Gasflamme
+      article: die
+      split: Gas-flam-me
+      stress: 1
+      ipa: ˈɡaːsˌflamə
+      band: 1
+      interests: [Kochen]
+      example: Dreh die Gasflamme etwas kleiner.
+      alternatives: [Flamme, Gasherd]
+      broader: [Feuer]
+      visible: [Herd]
+      lookalikes: [Grill]
+      close: [Kerze]
+    - word: Salzstreuer
+      article: der
+      split: Salz-streu-er
+      stress: 1
+      ipa: ˈzaltsˌʃtʁɔɪ̯ɐ
+      band: 2
+      interests: [Kochen, Haushalt]
+      example: Der Salzstreuer ist verstopft.
+      drawing: salt
+      boss: saltshaker03a
+      alternatives: [Salz, Streuer]
+      visible: [Salz]
+      lookalikes: [Pfeffermühle, Zucker]
+      close: [Löffel, Dose]
+    - word: Pfeffermühle
+      article: die
+      split: Pfef-fer-müh-le
+      stress: 1
+      ipa: ˈpfɛfɐˌmyːlə
+      band: 1
+      interests: [Kochen]
+      example: Der Kellner bringt die große Pfeffermühle.
+      boss: peppermill02b
+      alternatives: [Gewürzmühle]
+      close: [Mörser, Reibe]
+  Küchenhelfer:
+    - word: Schneebesen
+      article: der
+      split: Schnee-be-sen
+      stress: 1
+      ipa: ˈʃneːˌbeːzn̩
+      band: 2
+      interests: [Kochen]
+      example: Ich schlage die Sahne mit dem Schneebesen.
+      boss: whisk
+      alternatives: [Rührbesen]
+      lookalikes: [Besen]
+      close: [Kochlöffel, Kelle]
+    - word: Nudelholz
+      article: das
+      split: Nu-del-holz
+      stress: 1
+      ipa: ˈnuːdl̩ˌhɔlts
+      band: 1
+      interests: [Kochen]
+      example: Mit dem Nudelholz rolle ich den Teig aus.
+      boss: rollingpin01a
+      alternatives: [Teigrolle, Wellholz, Nudelrolle]
+      visible: [Holz]
+      close: [Schneebesen, Ausstechform]
+    - word: Teigschaber
+      article: der
+      split: Teig-scha-ber
+      stress: 1
+      ipa: ˈtaɪ̯kˌʃaːbɐ
+      band: 1
+      interests: [Kochen]
+      example: Der Teigschaber holt den letzten Rest aus der Schüssel.
+      boss: spatula04
+      alternatives: [Schaber, Teigspatel]
+      close: [Schneebesen, Nudelholz]
+    - word: Ausstechform
+      article: die
+      split: Aus-stech-form
+      stress: 1
+      ipa: ˈaʊ̯sʃtɛçˌfɔʁm
+      band: 1
+      interests: [Kochen, Feste]
+      example: Für die Plätzchen suche ich eine Ausstechform.
+      boss: cookiecutter
+      alternatives: [Ausstecher, Förmchen, Plätzchenform]
+      close: [Nudelholz, Teigschaber]
+    - word: Reibe
+      article: die
+      split: Rei-be
+      stress: 1
+      ipa: ˈʁaɪ̯bə
+      band: 2
+      interests: [Kochen]
+      example: Für den Käse nehme ich die grobe Reibe.
+      boss: grater01a
+      alternatives: [Raspel, Käsereibe, Küchenreibe]
+      close: [Schäler, Sieb]
+    - word: Schäler
+      article: der
+      split: Schä-ler
+      stress: 1
+      ipa: ˈʃɛːlɐ
+      band: 1
+      interests: [Kochen]
+      example: Mit dem Schäler sind die Möhren schnell geputzt.
+      boss: peeler01
+      alternatives: [Sparschäler, Kartoffelschäler]
+      lookalikes: [Messer]
+      close: [Reibe, Knoblauchpresse]
+    - word: Knoblauchpresse
+      article: die
+      split: Knob-lauch-pres-se
+      stress: 1
+      ipa: ˈknoːplaʊ̯xˌpʁɛsə
+      band: 1
+      interests: [Kochen]
+      example: Die Knoblauchpresse lässt sich schwer reinigen.
+      boss: garlicpress02a
+      alternatives: [Presse]
+      lookalikes: [Zange, Kartoffelstampfer]
+      close: [Schäler, Reibe]
+    - word: Kartoffelstampfer
+      article: der
+      split: Kar-tof-fel-stamp-fer
+      stress: 2
+      ipa: kaʁˈtɔfl̩ˌʃtampfɐ
+      band: 1
+      interests: [Kochen]
+      example: Für das Püree brauche ich den Kartoffelstampfer.
+      boss: potatomasher03b
+      alternatives: [Stampfer]
+      close: [Schneebesen, Kelle]
+    - word: Mörser
+      article: der
+      split: Mör-ser
+      stress: 1
+      ipa: ˈmœʁzɐ
+      band: 1
+      interests: [Kochen]
+      example: Die Gewürze zerstoße ich im Mörser.
+      boss: mortarandpestle
+      lookalikes: [Schale, Schüssel]
+      close: [Reibe, Pfeffermühle]
+    - word: Trichter
+      article: der
+      split: Trich-ter
+      stress: 1
+      ipa: ˈtʁɪçtɐ
+      band: 1
+      interests: [Kochen, Haushalt]
+      example: Mit einem Trichter geht nichts daneben.
+      boss: funnel
+      close: [Sieb, Kelle]
+    - word: Korkenzieher
+      article: der
+      split: Kor-ken-zie-her
+      stress: 1
+      ipa: ˈkɔʁkn̩ˌtsiːɐ
+      band: 2
+      interests: [Feste, Haushalt]
+      example: Wo ist denn der Korkenzieher geblieben?
+      boss: corkscrew03a
+      lookalikes: [Korken]
+      close: [Schäler, Knoblauchpresse]
+    - word: Korken
+      article: der
+      split: Kor-ken
+      stress: 1
+      ipa: ˈkɔʁkn̩
+      band: 2
+      interests: [Feste]
+      example: Der Korken sitzt fest in der Flasche.
+      boss: cork02
+      alternatives: [Weinkorken]
+      close: [Glas, Dose]
+  Küchengeräte:
+    - word: Herd
+      article: der
+      split: Herd
+      stress: 1
+      ipa: heːɐ̯t
+      band: 4
+      interests: [Kochen, Haushalt]
+      example: Hast du den Herd ausgeschaltet?
+      boss: oven
+      alternatives: [Elektroherd, Ofen, Backofen]
+      visible: [Backofen]
+      close: [Kühlschrank, Mikrowelle, Spülmaschine]
+    - word: Backofen
+      article: der
+      split: Back-o-fen
+      stress: 1
+      ipa: ˈbakˌʔoːfn̩
+      band: 3
+      interests: [Kochen, Haushalt]
+      example: Der Auflauf steht schon im Backofen.
+      alternatives: [Ofen]
+      lookalikes: [Mikrowelle]
+      close: [Toaster, Kühlschrank]
+    - word: Kühlschrank
+      article: der
+      split: Kühl-schrank
+      stress: 1
+      ipa: ˈkyːlˌʃʁaŋk
+      band: 4
+      interests: [Haushalt, Kochen]
+      example: Die Butter gehört in den Kühlschrank.
+      boss: fridge
+      lookalikes: [Gefriertruhe, Schrank, Kühlbox]
+      close: [Herd, Spülmaschine]
+    - word: Gefriertruhe
+      article: die
+      split: Ge-frier-tru-he
+      stress: 2
+      ipa: ɡəˈfʁiːɐ̯ˌtʁuːə
+      band: 2
+      interests: [Haushalt, Kochen]
+      example: In der Gefriertruhe sind noch Bohnen vom Sommer.
+      boss: freezer02
+      alternatives: [Kühltruhe, Tiefkühltruhe]
+      lookalikes: [Truhe, Kühlbox]
+      close: [Herd, Spülmaschine]
+    - word: Mikrowelle
+      article: die
+      split: Mi-kro-wel-le
+      stress: 1
+      ipa: ˈmiːkʁoˌvɛlə
+      band: 3
+      interests: [Haushalt, Kochen, Technik]
+      example: Ich wärme das Essen in der Mikrowelle auf.
+      boss: microwave
+      lookalikes: [Welle]
+      close: [Herd, Toaster]
+    - word: Spülmaschine
+      article: die
+      split: Spül-ma-schi-ne
+      stress: 1
+      ipa: ˈʃpyːlmaˌʃiːnə
+      band: 3
+      interests: [Haushalt, Technik]
+      example: Wer räumt heute die Spülmaschine aus?
+      alternatives: [Geschirrspüler]
+      visible: [Geschirr, Tasse, Teller, Besteck]
+      close: [Waschmaschine, Kühlschrank]
+    - word: Kaffeemaschine
+      article: die
+      split: Kaf-fee-ma-schi-ne
+      stress: 1
+      ipa: ˈkafemaˌʃiːnə
+      band: 3
+      interests: [Haushalt, Technik]
+      example: Die Kaffeemaschine muss entkalkt werden.
+      boss: coffeemaker
+      visible: [Kanne, Kaffeekanne]
+      lookalikes: [Kaffeeautomat, Kaffee]
+      close: [Toaster, Mixer]
+    - word: Kaffeeautomat
+      article: der
+      split: Kaf-fee-au-to-mat
+      stress: 1
+      ipa: ˈkafeʔaʊ̯toˌmaːt
+      band: 1
+      interests: [Beruf, Technik]
+      example: Der Kaffeeautomat im Flur nimmt nur Münzen.
+      boss: coffeemachine
+      alternatives: [Automat, Getränkeautomat]
+      visible: [Tasse, Kaffee, Bohnen]
+      close: [Geldautomat, Kühlschrank]
+    - word: Toaster
+      article: der
+      split: Toas-ter
+      stress: 1
+      ipa: ˈtoːstɐ
+      band: 2
+      interests: [Haushalt, Kochen]
+      example: Im Toaster sind lauter Krümel.
+      boss: toaster01
+      lookalikes: [Toast]
+      close: [Waffeleisen, Kaffeemaschine]
+    - word: Waffeleisen
+      article: das
+      split: Waf-fel-ei-sen
+      stress: 1
+      ipa: ˈvafl̩ˌʔaɪ̯zn̩
+      band: 1
+      interests: [Kochen, Haushalt]
+      example: Das Waffeleisen ist jetzt heiß genug.
+      boss: wafflemaker
+      lookalikes: [Grill]
+      close: [Toaster, Mixer]
+    - word: Mixer
+      article: der
+      split: Mi-xer
+      stress: 1
+      ipa: ˈmɪksɐ
+      band: 2
+      interests: [Kochen, Technik]
+      example: Die Beeren kommen mit Milch in den Mixer.
+      boss: blender
+      alternatives: [Standmixer]
+      lookalikes: [Küchenmaschine, Kanne]
+      close: [Toaster, Kaffeemaschine]
+    - word: Pürierstab
+      article: der
+      split: Pü-rier-stab
+      stress: 2
+      ipa: pyˈʁiːɐ̯ˌʃtaːp
+      band: 1
+      interests: [Kochen]
+      example: Mit dem Pürierstab wird die Suppe schön cremig.
+      boss: handblender
+      alternatives: [Stabmixer, Mixstab]
+      broader: [Mixer]
+      lookalikes: [Küchenmaschine]
+      close: [Schneebesen, Toaster]
+    - word: Küchenmaschine
+      article: die
+      split: Kü-chen-ma-schi-ne
+      stress: 1
+      ipa: ˈkʏçn̩maˌʃiːnə
+      band: 1
+      interests: [Kochen, Technik]
+      example: Die Küchenmaschine knetet den Teig.
+      boss: electricmixer
+      alternatives: [Rührmaschine]
+      visible: [Schüssel, Kabel]
+      close: [Toaster, Waffeleisen]
+  Küchenbedarf:
+    - word: Alufolie
+      article: die
+      split: A-lu-fo-lie
+      stress: 1
+      ipa: ˈaːluˌfoːli̯ə
+      band: 2
+      interests: [Haushalt, Kochen]
+      example: Die Reste decke ich mit Alufolie ab.
+      boss: aluminiumfoil
+      alternatives: [Aluminiumfolie, Folie]
+      visible: [Karton]
+      close: [Küchenrolle]
+    - word: Küchenrolle
+      article: die
+      split: Kü-chen-rol-le
+      stress: 1
+      ipa: ˈkʏçn̩ˌʁɔlə
+      band: 2
+      interests: [Haushalt, Einkaufen]
+      example: Ich reiße ein Blatt von der Küchenrolle ab.
+      boss: papertowel
+      alternatives: [Küchenpapier, Küchenkrepp]
+      visible: [Papier]
+      lookalikes: [Toilettenpapier]
+      close: [Alufolie, Schwamm]
+    - word: Spülmittel
+      article: das
+      split: Spül-mit-tel
+      stress: 1
+      ipa: ˈʃpyːlˌmɪtl̩
+      band: 2
+      interests: [Haushalt, Einkaufen]
+      example: Ein Tropfen Spülmittel reicht.
+      boss: dishsoap
+      alternatives: [Geschirrspülmittel]
+      visible: [Flasche]
+      lookalikes: [Seife, Seifenspender, Öl]
+      close: [Schwamm, Küchenrolle]
+    - word: Eiswürfel
+      article: der
+      split: Eis-wür-fel
+      stress: 1
+      ipa: ˈaɪ̯sˌvʏʁfl̩
+      band: 2
+      interests: [Feste, Kochen]
+      example: Möchtest du einen Eiswürfel ins Glas?
+      drawing: ice
+      lookalikes: [Würfel, Eiswürfelform]
+      close: [Schneeflocke, Becher]
+    - word: Eiswürfelform
+      article: die
+      split: Eis-wür-fel-form
+      stress: 1
+      ipa: ˈaɪ̯svʏʁfl̩ˌfɔʁm
+      band: 1
+      interests: [Haushalt, Kochen]
+      example: Ich fülle die Eiswürfelform mit Wasser.
+      boss: icecubetray01a
+      alternatives: [Eiswürfelbehälter, Eiswürfelschale]
+      close: [Ausstechform, Trichter]
