@@ -1,0 +1,850 @@
+category: Kleidung
+groups:
+  Oberteile:
+    - word: Kleidung
+      article: die
+      split: Klei-dung
+      stress: 1
+      ipa: ˈklaɪ̯dʊŋ
+      band: 4
+      interests: [Mode, Einkaufen]
+      example: Für die Reise packe ich warme Kleidung ein.
+      alternatives: [Kleider]
+      lookalikes: [Wäsche]
+    - word: Hemd
+      article: das
+      split: Hemd
+      stress: 1
+      ipa: hɛmt
+      band: 4
+      interests: [Mode, Haushalt]
+      example: Das Hemd muss noch gebügelt werden.
+      boss: shirt02
+      alternatives: [Oberhemd]
+      broader: [Kleidung]
+      visible: [Knopf]
+      lookalikes: [Bluse, Polohemd, T-Shirt]
+      close: [Pullover, Hose]
+    - word: Bluse
+      article: die
+      split: Blu-se
+      stress: 1
+      ipa: ˈbluːzə
+      band: 3
+      interests: [Mode]
+      example: Die Bluse passt gut zum Rock.
+      drawing: womans-clothes
+      broader: [Kleidung]
+      visible: [Knopf]
+      lookalikes: [T-Shirt, Polohemd, Trikot]
+      close: [Kleid, Rock]
+    - word: T-Shirt
+      article: das
+      split: T=Shirt
+      stress: 1
+      ipa: ˈtiːˌʃøːɐ̯t
+      band: 4
+      interests: [Mode]
+      example: Im Sommer reicht mir ein T-Shirt.
+      drawing: t-shirt
+      boss: tshirt
+      alternatives: [Shirt]
+      broader: [Kleidung]
+      lookalikes: [Polohemd, Trikot]
+      close: [Pullover, Hose, Mantel]
+    - word: Polohemd
+      article: das
+      split: Po-lo-hemd
+      stress: 1
+      ipa: ˈpoːloˌhɛmt
+      band: 1
+      interests: [Mode, Sport]
+      example: Zum Tennis trägt er ein Polohemd.
+      boss: poloshirt
+      alternatives: [Poloshirt]
+      broader: [Hemd]
+      lookalikes: [Trikot]
+      close: [Pullover]
+    - word: Pullover
+      article: der
+      split: Pull-o-ver
+      stress: 2
+      ipa: pʊˈloːvɐ
+      band: 3
+      interests: [Mode, Handarbeit]
+      example: Diesen Pullover hat meine Frau gestrickt.
+      alternatives: [Pulli]
+      broader: [Kleidung]
+      lookalikes: [Strickjacke]
+      close: [Weste]
+    - word: Trikot
+      article: das
+      split: Tri-kot
+      stress: 2
+      ipa: tʁiˈkoː
+      band: 2
+      interests: [Fußball, Sport]
+      example: Auf seinem Trikot steht die Nummer zehn.
+      scene: t-shirt 46 46 88; 9 46 50 34; soccer-ball 82 82 30
+      boss: sportsjersey
+      alternatives: [Fußballtrikot]
+      broader: [Kleidung]
+      visible: [Fußball]
+      close: [Hose, Schal]
+  Jacken und Mäntel:
+    - word: Jacke
+      article: die
+      split: Ja-cke
+      stress: 1
+      ipa: ˈjakə
+      band: 4
+      interests: [Mode]
+      example: Nimm eine Jacke mit, es wird kühl.
+      alternatives: [Lederjacke]
+      broader: [Kleidung]
+      visible: [Reißverschluss]
+      lookalikes: [Mantel, Anzug, Kittel]
+      close: [Weste, Pullover]
+    - word: Strickjacke
+      article: die
+      split: Strick-ja-cke
+      stress: 1
+      ipa: ˈʃtʁɪkˌjakə
+      band: 2
+      interests: [Handarbeit, Mode]
+      example: Abends ziehe ich eine Strickjacke über.
+      alternatives: [Strickweste]
+      broader: [Jacke]
+      visible: [Knopf]
+      lookalikes: [Weste, Mantel, Strickzeug, Wolle]
+    - word: Mantel
+      article: der
+      split: Man-tel
+      stress: 1
+      ipa: ˈmantl̩
+      band: 3
+      interests: [Mode]
+      example: Der Mantel hängt an der Garderobe.
+      drawing: coat
+      alternatives: [Trenchcoat]
+      broader: [Kleidung]
+      visible: [Knopf, Gürtel]
+      lookalikes: [Kittel, Kimono]
+      close: [Kleid, Weste]
+    - word: Weste
+      article: die
+      split: Wes-te
+      stress: 1
+      ipa: ˈvɛstə
+      band: 2
+      interests: [Mode]
+      example: Die Weste hält den Rücken warm.
+      alternatives: [Steppweste]
+      broader: [Kleidung]
+      visible: [Reißverschluss]
+    - word: Anzug
+      article: der
+      split: An-zug
+      stress: 1
+      ipa: ˈant͡suːk
+      band: 3
+      interests: [Mode, Beruf, Feste]
+      example: Zur Feier trägt er seinen dunklen Anzug.
+      alternatives: [Sakko, Jackett]
+      broader: [Kleidung]
+      visible: [Mann, Krawatte, Handy, Knopf]
+      close: [Kleid]
+  Arbeitskleidung:
+    - word: Kittel
+      article: der
+      split: Kit-tel
+      stress: 1
+      ipa: ˈkɪtl̩
+      band: 2
+      interests: [Beruf, Gesundheit]
+      example: Die Ärztin zieht ihren Kittel an.
+      drawing: lab-coat
+      alternatives: [Arztkittel, Laborkittel]
+      broader: [Kleidung]
+      visible: [Knopf]
+      lookalikes: [Hemd]
+      close: [Warnweste, Schürze]
+    - word: Schürze
+      article: die
+      split: Schür-ze
+      stress: 1
+      ipa: ˈʃʏʁt͡sə
+      band: 2
+      interests: [Kochen, Haushalt]
+      example: Beim Backen binde ich mir eine Schürze um.
+      boss: apron
+      alternatives: [Kochschürze]
+      broader: [Kleidung]
+      lookalikes: [Kleid]
+    - word: Warnweste
+      article: die
+      split: Warn-wes-te
+      stress: 1
+      ipa: ˈvaʁnˌvɛstə
+      band: 1
+      interests: [Auto, Beruf]
+      example: Die Warnweste liegt im Handschuhfach.
+      drawing: safety-vest
+      alternatives: [Weste, Sicherheitsweste]
+      broader: [Weste]
+      close: [Helm]
+    - word: Helm
+      article: der
+      split: Helm
+      stress: 1
+      ipa: hɛlm
+      band: 3
+      interests: [Handwerk, Beruf]
+      example: Auf der Baustelle ist ein Helm Pflicht.
+      drawing: rescue-workers-helmet
+      boss: hardhat02
+      alternatives: [Schutzhelm, Bauhelm]
+      close: [Hut, Kappe]
+  Hosen und Kleider:
+    - word: Hose
+      article: die
+      split: Ho-se
+      stress: 1
+      ipa: ˈhoːzə
+      band: 4
+      interests: [Mode, Einkaufen]
+      example: Die Hose ist mir zu weit geworden.
+      drawing: jeans
+      boss: jeans01
+      alternatives: [Jeans]
+      broader: [Kleidung]
+      visible: [Knopf]
+      close: [Rock, Kleid]
+    - word: Jeans
+      article: die
+      split: Jeans
+      stress: 1
+      ipa: d͡ʒiːns
+      band: 3
+      interests: [Mode]
+      example: Am liebsten trage ich Jeans.
+      broader: [Hose]
+      lookalikes: [Shorts]
+    - word: Jogginghose
+      article: die
+      split: Jog-ging-ho-se
+      stress: 1
+      ipa: ˈd͡ʒɔɡɪŋˌhoːzə
+      band: 2
+      interests: [Sport, Mode]
+      example: Zur Gymnastik ziehe ich die Jogginghose an.
+      alternatives: [Trainingshose, Sporthose]
+      broader: [Hose]
+      lookalikes: [Leggings]
+      close: [Rock]
+    - word: Leggings
+      article: die
+      split: Leg-gings
+      stress: 1
+      ipa: ˈlɛɡɪŋs
+      band: 1
+      interests: [Mode, Sport]
+      example: Beim Yoga trägt sie Leggings.
+      alternatives: [Leggins]
+      broader: [Hose]
+      close: [Rock]
+    - word: Shorts
+      article: die
+      plural: true
+      split: Shorts
+      stress: 1
+      ipa: ʃɔʁt͡s
+      band: 2
+      interests: [Mode, Fußball, Meer]
+      example: Bei dieser Hitze trage ich nur Shorts.
+      drawing: shorts
+      alternatives: [kurze Hose, Badehose]
+      broader: [Hose]
+      visible: [Bein, Hand, T-Shirt]
+      lookalikes: [Unterhose, Badeanzug]
+      close: [Rock]
+    - word: Rock
+      article: der
+      split: Rock
+      stress: 1
+      ipa: ʁɔk
+      band: 3
+      interests: [Mode]
+      example: Der Rock reicht bis zum Knie.
+      broader: [Kleidung]
+      lookalikes: [Kleid]
+    - word: Kleid
+      article: das
+      split: Kleid
+      stress: 1
+      ipa: klaɪ̯t
+      band: 4
+      interests: [Mode, Feste]
+      example: Für die Hochzeit kauft sie ein neues Kleid.
+      drawing: dress
+      alternatives: [Sommerkleid]
+      broader: [Kleidung]
+      visible: [Fliesen]
+      lookalikes: [Kimono]
+      close: [T-Shirt]
+    - word: Kimono
+      article: der
+      split: Ki-mo-no
+      stress: 1
+      ipa: ˈkiːmono
+      band: 1
+      interests: [Mode, Reisen]
+      example: Den Kimono hat sie aus Japan mitgebracht.
+      drawing: kimono
+      broader: [Kleidung]
+      visible: [Blume, Gürtel]
+  Wäsche und Badesachen:
+    - word: Socken
+      article: die
+      plural: true
+      split: So-cken
+      stress: 1
+      ipa: ˈzɔkn̩
+      band: 4
+      interests: [Mode, Handarbeit, Haushalt]
+      example: Im Winter trage ich dicke Socken.
+      drawing: socks
+      alternatives: [Socke, Strümpfe]
+      broader: [Strumpf]
+      close: [Handschuhe, Schuh]
+    - word: Strumpf
+      article: der
+      split: Strumpf
+      stress: 1
+      ipa: ʃtʁʊmp͡f
+      band: 2
+      interests: [Mode, Handarbeit]
+      example: Der Strumpf hat ein Loch an der Ferse.
+      alternatives: [Socke]
+      broader: [Kleidung]
+    - word: Unterhose
+      article: die
+      split: Un-ter-ho-se
+      stress: 1
+      ipa: ˈʊntɐˌhoːzə
+      band: 3
+      interests: [Haushalt, Mode]
+      example: Die Unterhose kommt in die Kochwäsche.
+      drawing: briefs
+      alternatives: [Slip, Schlüpfer, Badehose]
+      broader: [Hose]
+      lookalikes: [Bikini, Badeanzug, Wäsche]
+      close: [Socken]
+    - word: Schlafanzug
+      article: der
+      split: Schlaf-an-zug
+      stress: 1
+      ipa: ˈʃlaːfʔanˌt͡suːk
+      band: 3
+      interests: [Mode]
+      example: Um zehn ziehe ich den Schlafanzug an.
+      alternatives: [Pyjama]
+      broader: [Kleidung]
+      lookalikes: [Anzug]
+    - word: Badeanzug
+      article: der
+      split: Ba-de-an-zug
+      stress: 1
+      ipa: ˈbaːdəˌʔanˌt͡suːk
+      band: 2
+      interests: [Meer, Mode, Sport]
+      example: Der Badeanzug trocknet auf der Leine.
+      drawing: one-piece-swimsuit
+      broader: [Kleidung]
+      lookalikes: [Bikini, Anzug]
+      close: [Kleid]
+    - word: Bikini
+      article: der
+      split: Bi-ki-ni
+      stress: 2
+      ipa: biˈkiːni
+      band: 2
+      interests: [Meer, Mode]
+      example: Für den Urlaub sucht sie einen Bikini.
+      drawing: bikini
+      broader: [Kleidung]
+      close: [Kleid]
+  Schuhe:
+    - word: Schuh
+      article: der
+      split: Schuh
+      stress: 1
+      ipa: ʃuː
+      band: 4
+      interests: [Mode, Einkaufen]
+      example: Der linke Schuh drückt ein wenig.
+      drawing: mans-shoe
+      boss: manshoe
+      alternatives: [Halbschuh, Herrenschuh]
+      close: [Hut, Handschuhe]
+    - word: Stiefel
+      article: der
+      split: Stie-fel
+      stress: 1
+      ipa: ˈʃtiːfl̩
+      band: 3
+      interests: [Mode]
+      example: Der Stiefel ist warm gefüttert.
+      drawing: womans-boot
+      boss: boot02b
+      alternatives: [Lederstiefel]
+      broader: [Schuh]
+      close: [Sandale, Turnschuh]
+    - word: Gummistiefel
+      article: der
+      split: Gum-mi-stie-fel
+      stress: 1
+      ipa: ˈɡʊmiˌʃtiːfl̩
+      band: 2
+      interests: [Garten, Landleben]
+      example: Am Gummistiefel klebt noch Erde.
+      boss: rainboot
+      alternatives: [Stiefel]
+      broader: [Stiefel]
+      lookalikes: [Wanderschuh]
+      close: [Hausschuh]
+    - word: Wanderschuh
+      article: der
+      split: Wan-der-schuh
+      stress: 1
+      ipa: ˈvandɐˌʃuː
+      band: 1
+      interests: [Natur, Sport, Reisen]
+      example: Ein guter Wanderschuh stützt den Knöchel.
+      drawing: hiking-boot
+      alternatives: [Wanderstiefel, Bergschuh, Stiefel, Schuh]
+      broader: [Stiefel]
+      lookalikes: [Turnschuh]
+      close: [Stöckelschuh]
+    - word: Turnschuh
+      article: der
+      split: Turn-schuh
+      stress: 1
+      ipa: ˈtʊʁnˌʃuː
+      band: 2
+      interests: [Sport, Fußball, Mode]
+      example: Am Turnschuh ist der Schnürsenkel offen.
+      drawing: running-shoe
+      alternatives: [Sportschuh, Laufschuh, Schuh]
+      broader: [Schuh]
+      close: [Sandale, Stöckelschuh]
+    - word: Fußballschuh
+      article: der
+      split: Fuß-ball-schuh
+      stress: 1
+      ipa: ˈfuːsbalˌʃuː
+      band: 1
+      interests: [Fußball, Sport]
+      example: Am Fußballschuh fehlt ein Stollen.
+      broader: [Schuh]
+      lookalikes: [Turnschuh, Fußball]
+    - word: Stöckelschuh
+      article: der
+      split: Stö-ckel-schuh
+      stress: 1
+      ipa: ˈʃtœkl̩ˌʃuː
+      band: 1
+      interests: [Mode, Feste]
+      example: Ihr Stöckelschuh blieb im Pflaster stecken.
+      drawing: high-heeled-shoe
+      alternatives: [Pumps, Damenschuh, Schuh]
+      broader: [Schuh]
+      lookalikes: [Sandale]
+      close: [Stiefel]
+    - word: Sandale
+      article: die
+      split: San-da-le
+      stress: 2
+      ipa: zanˈdaːlə
+      band: 2
+      interests: [Mode, Meer]
+      example: An der Sandale ist ein Riemen gerissen.
+      drawing: womans-sandal
+      boss: sandal
+      broader: [Schuh]
+      lookalikes: [Badelatschen, Hausschuh]
+    - word: Badelatschen
+      article: der
+      split: Ba-de-lat-schen
+      stress: 1
+      ipa: ˈbaːdəˌlaːt͡ʃn̩
+      band: 1
+      interests: [Meer, Reisen]
+      example: Ein Badelatschen liegt noch am Beckenrand.
+      drawing: thong-sandal
+      boss: flipflop01b
+      alternatives: [Flipflop, Badeschlappen, Badeschuh]
+      broader: [Schuh]
+      visible: [Blume]
+      lookalikes: [Hausschuh]
+      close: [Stiefel]
+    - word: Hausschuh
+      article: der
+      split: Haus-schuh
+      stress: 1
+      ipa: ˈhaʊ̯sʃuː
+      band: 2
+      interests: [Haushalt]
+      example: Der Hund hat meinen Hausschuh versteckt.
+      boss: slipper01b
+      alternatives: [Pantoffel, Schlappen]
+      broader: [Schuh]
+      close: [Stiefel]
+  Kopfbedeckungen:
+    - word: Hut
+      article: der
+      split: Hut
+      stress: 1
+      ipa: huːt
+      band: 3
+      interests: [Mode, Garten]
+      example: In der Sonne setze ich einen Hut auf.
+      drawing: womans-hat
+      boss: hat03b
+      alternatives: [Sonnenhut, Strohhut]
+      visible: [Schleife]
+      close: [Krone]
+    - word: Mütze
+      article: die
+      split: Müt-ze
+      stress: 1
+      ipa: ˈmʏt͡sə
+      band: 3
+      interests: [Mode, Handarbeit]
+      example: Ohne Mütze friere ich an den Ohren.
+      boss: tuque03a
+      alternatives: [Wollmütze, Strickmütze]
+      lookalikes: [Kappe, Hut, Wolle]
+      close: [Schal, Helm]
+    - word: Kappe
+      article: die
+      split: Kap-pe
+      stress: 1
+      ipa: ˈkapə
+      band: 2
+      interests: [Mode, Sport]
+      example: Die Kappe schützt vor der Sonne.
+      drawing: billed-cap
+      alternatives: [Schirmmütze, Mütze, Käppi]
+      lookalikes: [Hut]
+      close: [Krone]
+    - word: Zylinder
+      article: der
+      split: Zy-lin-der
+      stress: 2
+      ipa: t͡syˈlɪndɐ
+      band: 1
+      interests: [Mode, Feste]
+      example: Der Schornsteinfeger trägt einen Zylinder.
+      drawing: top-hat
+      alternatives: [Hut]
+      broader: [Hut]
+      close: [Krone, Helm]
+    - word: Kopftuch
+      article: das
+      split: Kopf-tuch
+      stress: 1
+      ipa: ˈkɔp͡fˌtuːx
+      band: 1
+      interests: [Mode]
+      example: Ihr Kopftuch ist aus Seide.
+      drawing: woman-with-headscarf-medium-skin-tone
+      visible: [Frau]
+      lookalikes: [Schal]
+      close: [Hut]
+    - word: Krone
+      article: die
+      split: Kro-ne
+      stress: 1
+      ipa: ˈkʁoːnə
+      band: 2
+      interests: [Kultur]
+      example: Die Krone ist mit Edelsteinen besetzt.
+      drawing: crown
+      boss: crown
+      visible: [Diamant]
+      lookalikes: [Schmuck]
+  Zubehör:
+    - word: Schal
+      article: der
+      split: Schal
+      stress: 1
+      ipa: ʃaːl
+      band: 3
+      interests: [Mode, Handarbeit, Fußball]
+      example: Im Stadion trage ich den Schal meines Vereins.
+      drawing: scarf
+      boss: scarf
+      alternatives: [Wollschal]
+      broader: [Kleidung]
+      lookalikes: [Wolle]
+      close: [Handschuhe, Krawatte]
+    - word: Handschuhe
+      article: die
+      plural: true
+      split: Hand-schu-he
+      stress: 1
+      ipa: ˈhantˌʃuːə
+      band: 3
+      interests: [Mode, Handarbeit]
+      example: Ich habe meine Handschuhe im Bus vergessen.
+      drawing: gloves
+      alternatives: [Handschuh]
+      broader: [Kleidung]
+      lookalikes: [Boxhandschuh]
+      close: [Mütze]
+    - word: Krawatte
+      article: die
+      split: Kra-wat-te
+      stress: 2
+      ipa: kʁaˈvatə
+      band: 2
+      interests: [Mode, Beruf, Feste]
+      example: Kannst du mir die Krawatte binden?
+      drawing: necktie
+      boss: tie02
+      alternatives: [Schlips]
+      visible: [Hemd, Knoten]
+      close: [Gürtel]
+    - word: Gürtel
+      article: der
+      split: Gür-tel
+      stress: 1
+      ipa: ˈɡʏʁtl̩
+      band: 3
+      interests: [Mode]
+      example: Ohne Gürtel rutscht die Hose.
+      boss: belt02a
+      alternatives: [Ledergürtel]
+      lookalikes: [Halsband, Hundeleine]
+    - word: Knopf
+      article: der
+      split: Knopf
+      stress: 1
+      ipa: knɔp͡f
+      band: 3
+      interests: [Handarbeit, Mode]
+      example: Am Mantel fehlt ein Knopf.
+      close: [Reißverschluss]
+    - word: Reißverschluss
+      article: der
+      split: Reiß-ver-schluss
+      stress: 1
+      ipa: ˈʁaɪ̯sfɛɐ̯ˌʃlʊs
+      band: 2
+      interests: [Handarbeit, Mode]
+      example: Der Reißverschluss klemmt schon wieder.
+      boss: zipper
+      close: [Gürtel]
+    - word: Schleife
+      article: die
+      split: Schlei-fe
+      stress: 1
+      ipa: ˈʃlaɪ̯fə
+      band: 2
+      interests: [Feste, Handarbeit, Mode]
+      example: Um das Geschenk kommt eine Schleife.
+      drawing: ribbon
+      lookalikes: [Geschenk, Knoten]
+      close: [Gürtel]
+    - word: Sonnenbrille
+      article: die
+      split: Son-nen-bril-le
+      stress: 1
+      ipa: ˈzɔnənˌbʁɪlə
+      band: 2
+      interests: [Reisen, Meer, Mode]
+      example: Beim Autofahren trage ich oft eine Sonnenbrille.
+      drawing: sunglasses
+      broader: [Brille]
+      visible: [Sonne, Sand, Strand, Meer]
+      lookalikes: [Skibrille, Schutzbrille, Sonnenaufgang]
+      close: [Hut]
+    - word: Regenschirm
+      article: der
+      split: Re-gen-schirm
+      stress: 1
+      ipa: ˈʁeːɡn̩ˌʃɪʁm
+      band: 3
+      interests: [Mode]
+      example: Nimm lieber den Regenschirm mit.
+      drawing: umbrella
+      alternatives: [Schirm]
+      visible: [Straße]
+      lookalikes: [Sonnenschirm, Fallschirm, Regen]
+      close: [Fächer]
+    - word: Fächer
+      article: der
+      split: Fä-cher
+      stress: 1
+      ipa: ˈfɛçɐ
+      band: 1
+      interests: [Mode, Reisen]
+      example: Den Fächer habe ich in Sevilla gekauft.
+      drawing: folding-hand-fan
+  Schmuck:
+    - word: Schmuck
+      article: der
+      split: Schmuck
+      stress: 1
+      ipa: ʃmʊk
+      band: 3
+      interests: [Mode]
+      example: Ihren Schmuck bewahrt sie in einer Schatulle auf.
+      lookalikes: [Kette]
+    - word: Halskette
+      article: die
+      split: Hals-ket-te
+      stress: 1
+      ipa: ˈhalsˌkɛtə
+      band: 2
+      interests: [Mode]
+      example: Die Halskette ist ein Erbstück.
+      alternatives: [Kette]
+      broader: [Schmuck]
+      lookalikes: [Kette, Perlen]
+    - word: Ring
+      article: der
+      split: Ring
+      stress: 1
+      ipa: ʁɪŋ
+      band: 4
+      interests: [Mode, Familie, Feste]
+      example: Diesen Ring trage ich seit unserer Hochzeit.
+      drawing: ring
+      alternatives: [Diamantring, Verlobungsring]
+      broader: [Schmuck]
+      visible: [Diamant]
+      close: [Armbanduhr, Krone]
+    - word: Armbanduhr
+      article: die
+      split: Arm-band-uhr
+      stress: 1
+      ipa: ˈaʁmbantˌʔuːɐ̯
+      band: 2
+      interests: [Mode, Technik]
+      example: Meine Armbanduhr geht fünf Minuten vor.
+      drawing: watch
+      alternatives: [Uhr]
+      broader: [Uhr, Schmuck]
+      lookalikes: [Stoppuhr, Wecker, Kompass]
+    - word: Diamant
+      article: der
+      split: Di-a-mant
+      stress: 3
+      ipa: ˌdiaˈmant
+      band: 2
+      interests: [Mode]
+      example: Der Diamant funkelt im Licht.
+      drawing: gem-stone
+      alternatives: [Edelstein, Brillant]
+      broader: [Schmuck]
+      lookalikes: [Stein]
+      close: [Perlen]
+    - word: Perlen
+      article: die
+      plural: true
+      split: Per-len
+      stress: 1
+      ipa: ˈpɛʁlən
+      band: 2
+      interests: [Handarbeit, Mode]
+      example: Wir fädeln bunte Perlen auf eine Schnur.
+      alternatives: [Holzperlen]
+      lookalikes: [Schmuck, Murmel, Süßigkeiten, Bonbon]
+  Taschen und Gepäck:
+    - word: Tasche
+      article: die
+      split: Ta-sche
+      stress: 1
+      ipa: ˈtaʃə
+      band: 4
+      interests: [Einkaufen, Reisen, Mode]
+      example: Die Tasche ist mir zu schwer.
+      boss: diaperbag
+      alternatives: [Reisetasche]
+      visible: [Reißverschluss]
+      lookalikes: [Beutel, Tüte, Gepäck, Rucksack, Geldbeutel]
+      close: [Koffer]
+    - word: Handtasche
+      article: die
+      split: Hand-ta-sche
+      stress: 1
+      ipa: ˈhantˌtaʃə
+      band: 3
+      interests: [Mode, Einkaufen]
+      example: Der Schlüssel ist in meiner Handtasche.
+      drawing: handbag
+      alternatives: [Tasche]
+      broader: [Tasche]
+      lookalikes: [Aktentasche, Geldbeutel, Beutel]
+      close: [Rucksack, Koffer]
+    - word: Aktentasche
+      article: die
+      split: Ak-ten-ta-sche
+      stress: 1
+      ipa: ˈaktn̩ˌtaʃə
+      band: 2
+      interests: [Beruf]
+      example: Die Unterlagen stecken in der Aktentasche.
+      drawing: briefcase
+      alternatives: [Tasche, Aktenkoffer]
+      broader: [Tasche]
+      lookalikes: [Koffer, Geldbeutel]
+      close: [Rucksack]
+    - word: Rucksack
+      article: der
+      split: Ruck-sack
+      stress: 1
+      ipa: ˈʁʊkzak
+      band: 3
+      interests: [Reisen, Natur]
+      example: Im Rucksack sind Brote und Tee.
+      drawing: backpack
+      visible: [Reißverschluss]
+      close: [Koffer]
+    - word: Geldbeutel
+      article: der
+      split: Geld-beu-tel
+      stress: 1
+      ipa: ˈɡɛltˌbɔɪ̯tl̩
+      band: 3
+      interests: [Einkaufen]
+      example: Ich habe meinen Geldbeutel zu Hause gelassen.
+      drawing: purse
+      alternatives: [Portemonnaie, Geldbörse, Portmonee]
+      lookalikes: [Beutel, Geld]
+      close: [Rucksack]
+    - word: Koffer
+      article: der
+      split: Kof-fer
+      stress: 1
+      ipa: ˈkɔfɐ
+      band: 4
+      interests: [Reisen]
+      example: Der Koffer ist schon gepackt.
+      drawing: luggage
+      alternatives: [Reisekoffer, Rollkoffer, Trolley]
+      broader: [Gepäck]
+      visible: [Bein, Pflanze, Reißverschluss]
+    - word: Gepäck
+      article: das
+      split: Ge-päck
+      stress: 2
+      ipa: ɡəˈpɛk
+      band: 3
+      interests: [Reisen]
+      example: Unser Gepäck steht noch am Bahnsteig.
+      alternatives: [Koffer, Reisegepäck]
+      visible: [Koffer]
+      lookalikes: [Rucksack, Handtasche, Aktentasche]
