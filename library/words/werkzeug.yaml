@@ -1,0 +1,544 @@
+category: Werkzeug
+groups:
+  Handwerkzeug:
+    - word: Werkzeug
+      article: das
+      split: Werk-zeug
+      stress: 1
+      ipa: ˈvɛʁkˌt͡sɔɪ̯k
+      band: 4
+      interests: [Handwerk, Auto, Beruf]
+      example: Gutes Werkzeug hält ein Leben lang.
+      drawing: hammer-and-wrench
+      alternatives: [Werkzeuge]
+      visible: [Hammer, Schraubenschlüssel]
+      lookalikes: [Werkzeugkasten, Mechaniker, Akkuschrauber]
+    - word: Hammer
+      article: der
+      split: Ham-mer
+      stress: 1
+      ipa: ˈhamɐ
+      band: 4
+      interests: [Handwerk]
+      example: Reich mir bitte den Hammer.
+      drawing: hammer
+      boss: sledgehammer
+      broader: [Werkzeug]
+      lookalikes: [Spitzhacke, hämmern]
+      close: [Säge, Axt, Schraubenzieher]
+    - word: Säge
+      article: die
+      split: Sä-ge
+      stress: 1
+      ipa: ˈzɛːɡə
+      band: 3
+      interests: [Handwerk, Garten]
+      example: Mit der Säge kürze ich das Brett.
+      drawing: carpentry-saw
+      alternatives: [Fuchsschwanz, Handsäge]
+      broader: [Werkzeug]
+      lookalikes: [sägen]
+      close: [Axt, Messer]
+    - word: Axt
+      article: die
+      split: Axt
+      stress: 1
+      ipa: akst
+      band: 3
+      interests: [Handwerk, Landleben, Garten]
+      example: Er spaltet das Brennholz mit der Axt.
+      drawing: axe
+      alternatives: [Beil]
+      broader: [Werkzeug]
+      lookalikes: [Spitzhacke]
+      close: [Schaufel]
+    - word: Zange
+      article: die
+      split: Zan-ge
+      stress: 1
+      ipa: ˈt͡saŋə
+      band: 3
+      interests: [Handwerk, Auto]
+      example: Den krummen Nagel ziehe ich mit der Zange heraus.
+      broader: [Werkzeug]
+      lookalikes: [Grillzange, Astschere]
+      close: [Hammer, Schraubenzieher]
+    - word: Schraubenzieher
+      article: der
+      split: Schrau-ben-zie-her
+      stress: 1
+      ipa: ˈʃʁaʊ̯bn̩ˌt͡siːɐ
+      band: 3
+      interests: [Handwerk, Technik, Auto]
+      example: Dafür brauche ich einen kleineren Schraubenzieher.
+      drawing: screwdriver
+      alternatives: [Schraubendreher]
+      broader: [Werkzeug]
+      visible: [Schraube]
+      lookalikes: [Akkuschrauber]
+      close: [Schraubenschlüssel]
+    - word: Schraubenschlüssel
+      article: der
+      split: Schrau-ben-schlüs-sel
+      stress: 1
+      ipa: ˈʃʁaʊ̯bn̩ˌʃlʏsl̩
+      band: 2
+      interests: [Handwerk, Auto]
+      example: Mit dem Schraubenschlüssel löse ich die Mutter.
+      drawing: wrench
+      alternatives: [Maulschlüssel, Gabelschlüssel, Schlüssel]
+      broader: [Werkzeug]
+      lookalikes: [Mechaniker]
+      close: [Hammer, Schraubzwinge]
+    - word: Schraubzwinge
+      article: die
+      split: Schraub-zwin-ge
+      stress: 1
+      ipa: ˈʃʁaʊ̯pˌt͡svɪŋə
+      band: 1
+      interests: [Handwerk]
+      example: Die Schraubzwinge hält, bis der Leim trocken ist.
+      drawing: clamp
+      alternatives: [Zwinge]
+      broader: [Werkzeug]
+      lookalikes: [Schraube]
+      close: [Säge, Hammer]
+    - word: Akkuschrauber
+      article: der
+      split: Ak-ku-schrau-ber
+      stress: 1
+      ipa: ˈakuˌʃʁaʊ̯bɐ
+      band: 2
+      interests: [Handwerk, Technik]
+      example: Mit dem Akkuschrauber steht das Regal im Nu.
+      alternatives: [Bohrmaschine, Bohrer, Akkubohrer]
+      broader: [Werkzeug]
+      close: [Motorsäge, Hammer]
+    - word: Taschenmesser
+      article: das
+      split: Ta-schen-mes-ser
+      stress: 1
+      ipa: ˈtaʃn̩ˌmɛsɐ
+      band: 2
+      interests: [Handwerk, Natur, Reisen]
+      example: Beim Wandern habe ich ein Taschenmesser dabei.
+      boss: swissarmyknife01a
+      alternatives: [Messer, Klappmesser]
+      broader: [Messer, Werkzeug]
+      lookalikes: [schneiden]
+      close: [Schere, Säge]
+    - word: Pinsel
+      article: der
+      split: Pin-sel
+      stress: 1
+      ipa: ˈpɪnzl̩
+      band: 3
+      interests: [Handwerk, Handarbeit, Kultur]
+      example: Nach dem Streichen wasche ich den Pinsel aus.
+      drawing: paintbrush
+      alternatives: [Malerpinsel]
+      broader: [Werkzeug]
+      lookalikes: [malen, Maler]
+      close: [Bleistift, Palette]
+  Werkstatt und Baustelle:
+    - word: Werkzeugkasten
+      article: der
+      split: Werk-zeug-kas-ten
+      stress: 1
+      ipa: ˈvɛʁkt͡sɔɪ̯kˌkastn̩
+      band: 2
+      interests: [Handwerk, Auto]
+      example: Der Werkzeugkasten steht in der Garage.
+      drawing: toolbox
+      boss: toolbox02
+      alternatives: [Werkzeugkoffer, Werkzeugkiste]
+      lookalikes: [Koffer, Kühlbox, Aktentasche]
+      close: [Leiter, Eimer]
+    - word: Leiter
+      article: die
+      split: Lei-ter
+      stress: 1
+      ipa: ˈlaɪ̯tɐ
+      band: 3
+      interests: [Handwerk, Garten, Haushalt]
+      example: Halt bitte die Leiter fest.
+      drawing: ladder
+      boss: ladder
+      lookalikes: [klettern, Schienen]
+      close: [Hocker]
+    - word: Amboss
+      article: der
+      split: Am-boss
+      stress: 1
+      ipa: ˈambɔs
+      band: 1
+      interests: [Handwerk]
+      example: Der Schmied legt das glühende Eisen auf den Amboss.
+      broader: [Werkzeug]
+      close: [Hammer, Schraubzwinge]
+    - word: Schutzbrille
+      article: die
+      split: Schutz-bril-le
+      stress: 1
+      ipa: ˈʃʊt͡sˌbʁɪlə
+      band: 2
+      interests: [Handwerk, Beruf]
+      example: Beim Schleifen trage ich eine Schutzbrille.
+      drawing: goggles
+      boss: safetyglasses
+      alternatives: [Brille]
+      broader: [Brille]
+      lookalikes: [Skibrille, Taucherbrille, Sonnenbrille]
+      close: [Helm, Warnweste]
+    - word: Gasflasche
+      article: die
+      split: Gas-fla-sche
+      stress: 1
+      ipa: ˈɡaːsˌflaʃə
+      band: 2
+      interests: [Handwerk, Reisen]
+      example: Die Gasflasche für den Grill ist leer.
+      alternatives: [Propangasflasche]
+      lookalikes: [Flasche, Thermoskanne]
+      close: [Kanister, Fass]
+    - word: Sackkarre
+      article: die
+      split: Sack-kar-re
+      stress: 1
+      ipa: ˈzakˌkaʁə
+      band: 1
+      interests: [Handwerk, Beruf]
+      example: Die Getränkekisten fahre ich mit der Sackkarre.
+      boss: dolly01
+      alternatives: [Sackkarren, Stechkarre]
+      visible: [Rad, Reifen]
+      close: [Schubkarre, Einkaufswagen]
+    - word: Betonmischer
+      article: der
+      split: Be-ton-mi-scher
+      stress: 2
+      ipa: beˈtɔŋˌmɪʃɐ
+      band: 1
+      interests: [Handwerk, Beruf]
+      example: Der Betonmischer läuft seit dem frühen Morgen.
+      alternatives: [Mischmaschine, Mischer, Zementmischer]
+      visible: [Rad]
+      lookalikes: [Baustelle]
+      close: [Schubkarre, Walze]
+    - word: Kran
+      article: der
+      split: Kran
+      stress: 1
+      ipa: kʁaːn
+      band: 3
+      interests: [Handwerk, Beruf, Technik]
+      example: Der Kran hebt die Balken aufs Dach.
+      drawing: building-construction
+      alternatives: [Baukran]
+      visible: [Himmel, Haken]
+      lookalikes: [Baustelle]
+      close: [Planierraupe, Gabelstapler]
+    - word: Planierraupe
+      article: die
+      split: Pla-nier-rau-pe
+      stress: 2
+      ipa: plaˈniːɐ̯ˌʁaʊ̯pə
+      band: 1
+      interests: [Handwerk, Beruf]
+      example: Die Planierraupe schiebt die Erde zur Seite.
+      alternatives: [Raupe, Bulldozer]
+      visible: [Sand, Erde, Schaufel, Kette]
+      lookalikes: [Baustelle, Raupe]
+      close: [Walze, Traktor]
+    - word: Walze
+      article: die
+      split: Wal-ze
+      stress: 1
+      ipa: ˈvalt͡sə
+      band: 1
+      interests: [Handwerk, Beruf]
+      example: Die Walze glättet den frischen Asphalt.
+      boss: steamroller
+      alternatives: [Straßenwalze, Dampfwalze]
+      visible: [Rad, Reifen]
+      lookalikes: [Baustelle]
+      close: [Traktor, Gabelstapler]
+  Material:
+    - word: Schraube
+      article: die
+      split: Schrau-be
+      stress: 1
+      ipa: ˈʃʁaʊ̯bə
+      band: 3
+      interests: [Handwerk, Auto]
+      example: An der Lehne ist eine Schraube locker.
+      drawing: nut-and-bolt
+      boss: bolt01a
+      close: [Haken, Zahnrad]
+    - word: Nagel
+      article: der
+      split: Na-gel
+      stress: 1
+      ipa: ˈnaːɡl̩
+      band: 3
+      interests: [Handwerk]
+      example: Ich schlage einen Nagel in die Wand.
+      lookalikes: [Schraube, Reißzwecke, Stecknadel, Finger, hämmern]
+      close: [Haken]
+    - word: Haken
+      article: der
+      split: Ha-ken
+      stress: 1
+      ipa: ˈhaːkn̩
+      band: 3
+      interests: [Handwerk, Haushalt]
+      example: Die Jacke hängt am Haken.
+      drawing: hook
+      boss: coathook
+      alternatives: [Kleiderhaken, Garderobenhaken]
+      close: [Kette]
+    - word: Winkel
+      article: der
+      split: Win-kel
+      stress: 1
+      ipa: ˈvɪŋkl̩
+      band: 2
+      interests: [Handwerk]
+      example: Ein Winkel aus Metall stützt das Regalbrett.
+      alternatives: [Metallwinkel, Winkeleisen]
+      lookalikes: [Geodreieck, Winkelmesser]
+      close: [Schraube, Haken]
+    - word: Bretter
+      article: die
+      plural: true
+      split: Bret-ter
+      stress: 1
+      ipa: ˈbʁɛtɐ
+      band: 3
+      interests: [Handwerk]
+      example: Für das Hochbeet säge ich acht Bretter zu.
+      alternatives: [Brett, Holz, Balken, Bohlen]
+      broader: [Holz]
+      visible: [Gras]
+      lookalikes: [sägen, hämmern]
+      close: [Mauer]
+    - word: Draht
+      article: der
+      split: Draht
+      stress: 1
+      ipa: dʁaːt
+      band: 3
+      interests: [Handwerk, Handarbeit]
+      example: Ich binde den Kranz mit Draht zusammen.
+      alternatives: [Drahtrolle]
+      lookalikes: [Kabel, Schnur, Seil, Schlauch]
+      close: [Kette, Klebeband]
+    - word: Kette
+      article: die
+      split: Ket-te
+      stress: 1
+      ipa: ˈkɛtə
+      band: 3
+      interests: [Handwerk]
+      example: Das Boot liegt an einer schweren Kette.
+      drawing: chains
+      alternatives: [Ketten, Eisenkette]
+      lookalikes: [Perlen, Fahrradschloss]
+      close: [Seil]
+    - word: Seil
+      article: das
+      split: Seil
+      stress: 1
+      ipa: zaɪ̯l
+      band: 3
+      interests: [Handwerk, Meer, Sport]
+      example: Zieh das Seil ganz straff.
+      alternatives: [Tau, Strick]
+      lookalikes: [Schnur, Knoten, Springseil, Hundeleine]
+      close: [Klebeband]
+    - word: Schnur
+      article: die
+      split: Schnur
+      stress: 1
+      ipa: ʃnuːɐ̯
+      band: 3
+      interests: [Haushalt, Handarbeit, Garten]
+      example: Ich binde die Tomaten mit einer Schnur fest.
+      boss: ballofstring
+      alternatives: [Bindfaden, Kordel, Paketschnur, Knäuel, Garn]
+      lookalikes: [Garn, Wolle, Knoten, Kabel]
+      close: [Klebeband, Kette]
+    - word: Klebeband
+      article: das
+      split: Kle-be-band
+      stress: 1
+      ipa: ˈkleːbəˌbant
+      band: 3
+      interests: [Handwerk, Haushalt]
+      example: Ich verschließe den Karton mit Klebeband.
+      boss: ducttape
+      alternatives: [Panzerband, Gewebeband, Isolierband]
+      close: [Klebestift, Schere]
+  Gartengeräte:
+    - word: Schaufel
+      article: die
+      split: Schau-fel
+      stress: 1
+      ipa: ˈʃaʊ̯fl̩
+      band: 3
+      interests: [Garten, Handwerk, Landleben]
+      example: Mit der Schaufel grabe ich ein Pflanzloch.
+      drawing: shovel
+      boss: shovel01
+      alternatives: [Schippe, Spaten]
+      broader: [Werkzeug]
+      close: [Rechen, Mistgabel, Spitzhacke]
+    - word: Schneeschaufel
+      article: die
+      split: Schnee-schau-fel
+      stress: 1
+      ipa: ˈʃneːˌʃaʊ̯fl̩
+      band: 2
+      interests: [Garten, Haushalt]
+      example: Im November hole ich die Schneeschaufel aus dem Keller.
+      boss: snowshovel
+      alternatives: [Schneeschieber, Schneeschippe, Schaufel, Schippe]
+      broader: [Schaufel]
+      lookalikes: [Eiskratzer]
+      close: [Besen, Rechen]
+    - word: Rechen
+      article: der
+      split: Re-chen
+      stress: 1
+      ipa: ˈʁɛçn̩
+      band: 2
+      interests: [Garten, Landleben]
+      example: Mit dem Rechen ziehe ich das Beet glatt.
+      boss: bowrake
+      alternatives: [Harke]
+      broader: [Werkzeug]
+      close: [Mistgabel, Spitzhacke]
+    - word: Mistgabel
+      article: die
+      split: Mist-ga-bel
+      stress: 1
+      ipa: ˈmɪstˌɡaːbl̩
+      band: 2
+      interests: [Landleben, Garten]
+      example: Die Mistgabel lehnt an der Stalltür.
+      boss: pitchfork
+      alternatives: [Heugabel, Forke, Gabel]
+      broader: [Werkzeug]
+      lookalikes: [Gabel]
+      close: [Besen]
+    - word: Spitzhacke
+      article: die
+      split: Spitz-ha-cke
+      stress: 1
+      ipa: ˈʃpɪt͡sˌhakə
+      band: 1
+      interests: [Garten, Handwerk]
+      example: Den harten Boden lockern wir mit der Spitzhacke.
+      drawing: pick
+      alternatives: [Hacke, Pickel, Picke]
+      broader: [Werkzeug]
+      close: [Säge]
+    - word: Astschere
+      article: die
+      split: Ast-sche-re
+      stress: 1
+      ipa: ˈastˌʃeːʁə
+      band: 1
+      interests: [Garten]
+      example: Dicke Zweige schneide ich mit der Astschere ab.
+      boss: loppingshears
+      alternatives: [Gartenschere, Baumschere]
+      broader: [Schere, Werkzeug]
+      lookalikes: [Heckenschere, schneiden]
+      close: [Säge, Rechen]
+    - word: Heckenschere
+      article: die
+      split: He-cken-sche-re
+      stress: 1
+      ipa: ˈhɛkn̩ˌʃeːʁə
+      band: 2
+      interests: [Garten]
+      example: Die Heckenschere muss geschliffen werden.
+      boss: hedgeshears
+      alternatives: [Gartenschere, Schere]
+      broader: [Schere, Werkzeug]
+      lookalikes: [schneiden, Zange]
+      close: [Rasenmäher, Rechen]
+    - word: Motorsäge
+      article: die
+      split: Mo-tor-sä-ge
+      stress: 1
+      ipa: ˈmoːtoːɐ̯ˌzɛːɡə
+      band: 2
+      interests: [Garten, Handwerk, Landleben]
+      example: Der Förster wirft die Motorsäge an.
+      boss: chainsaw
+      alternatives: [Kettensäge, Säge]
+      broader: [Säge]
+      visible: [Kette]
+      lookalikes: [sägen]
+      close: [Axt, Rasenmäher]
+    - word: Rasenmäher
+      article: der
+      split: Ra-sen-mä-her
+      stress: 1
+      ipa: ˈʁaːzn̩ˌmeːɐ
+      band: 3
+      interests: [Garten, Technik]
+      example: Am Sonntag bleibt der Rasenmäher im Schuppen.
+      boss: lawnmower
+      alternatives: [Mäher]
+      visible: [Rad]
+      close: [Schubkarre]
+    - word: Rasensprenger
+      article: der
+      split: Ra-sen-spren-ger
+      stress: 1
+      ipa: ˈʁaːzn̩ˌʃpʁɛŋɐ
+      band: 1
+      interests: [Garten]
+      example: Am Abend stelle ich den Rasensprenger an.
+      alternatives: [Sprinkler, Sprenger, Regner]
+      visible: [Gras, Wiese, Wasser, Schlauch, Tropfen]
+      lookalikes: [Springbrunnen, gießen, Regen]
+      close: [Rasenmäher]
+    - word: Schlauch
+      article: der
+      split: Schlauch
+      stress: 1
+      ipa: ʃlaʊ̯x
+      band: 3
+      interests: [Garten]
+      example: Der Schlauch reicht bis zum letzten Beet.
+      boss: hose
+      alternatives: [Gartenschlauch, Wasserschlauch]
+      lookalikes: [Kabel, Seil, gießen]
+      close: [Eimer, Gießkanne]
+    - word: Gießkanne
+      article: die
+      split: Gieß-kan-ne
+      stress: 1
+      ipa: ˈɡiːsˌkanə
+      band: 3
+      interests: [Garten]
+      example: Ich fülle die Gießkanne mit Regenwasser.
+      broader: [Kanne]
+      lookalikes: [gießen]
+      close: [Eimer]
+    - word: Schubkarre
+      article: die
+      split: Schub-kar-re
+      stress: 1
+      ipa: ˈʃuːpˌkaʁə
+      band: 2
+      interests: [Garten, Landleben, Handwerk]
+      example: Die Schubkarre ist voller Erde.
+      boss: wheelbarrow01
+      alternatives: [Schubkarren, Karre]
+      visible: [Rad, Reifen]
+      close: [Schaufel]
