@@ -356,7 +356,7 @@ groups:
       example: Zum Fest trägt sie roten Lippenstift.
       drawing: lipstick
       boss: lipstick02a
-      lookalikes: [Stift, Klebestift]
+      lookalikes: [Stift, Klebestift, Wachsmalstift]
       close: [Nagellack, Wimperntusche]
     - word: Nagellack
       article: der

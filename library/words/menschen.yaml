@@ -662,7 +662,7 @@ groups:
       alternatives: [Wissenschaftlerin, Chemikerin, Laborantin]
       broader: [Frau]
       visible: [Kittel, Schutzbrille]
-      lookalikes: [Studentin]
+      lookalikes: [Reagenzglas, Studentin]
       close: [Köchin]
     - word: Studentin
       article: die
@@ -715,7 +715,7 @@ groups:
       alternatives: [Fußballspieler, Spieler]
       broader: [Mann]
       visible: [Fußball, Trikot]
-      lookalikes: [Torwart, Mannschaft, Schiedsrichter, schießen, köpfen, laufen, werfen, Fußballschuh]
+      lookalikes: [Elfmeter, Torwart, Mannschaft, Schiedsrichter, schießen, köpfen, laufen, werfen, Fußballschuh]
     - word: Torwart
       article: der
       split: Tor-wart
@@ -728,7 +728,7 @@ groups:
       alternatives: [Torhüter, Tormann, Keeper]
       broader: [Mann]
       visible: [Tor, Fußball, Trikot]
-      lookalikes: [Mannschaft, schießen, köpfen, stehen, werfen]
+      lookalikes: [Elfmeter, Mannschaft, schießen, köpfen, stehen, werfen]
       close: [Schiedsrichter]
     - word: Schiedsrichter
       article: der
@@ -826,7 +826,7 @@ groups:
       alternatives: [Nikolaus]
       broader: [Mann]
       visible: [Mütze, Bart]
-      lookalikes: [Opa, Zauberer]
+      lookalikes: [Opa, Zauberer, Weihnachten]
       close: [Engel, Clown]
     - word: Engel
       article: der
@@ -852,7 +852,7 @@ groups:
       alternatives: [Magier]
       broader: [Mann]
       visible: [Hut, Bart, Mantel]
-      lookalikes: [Opa]
+      lookalikes: [Opa, Zauberstab]
       close: [Fee]
     - word: Fee
       article: die
@@ -865,7 +865,7 @@ groups:
       drawing: woman-fairy-medium-light-skin-tone
       alternatives: [Elfe]
       broader: [Frau]
-      visible: [Kleid]
+      visible: [Kleid, Zauberstab]
       lookalikes: [fliegen, tanzen]
       close: [Meerjungfrau]
     - word: Meerjungfrau

@@ -300,7 +300,7 @@ groups:
       drawing: shopping-cart
       boss: shoppingcart
       visible: [Rad]
-      lookalikes: [Körbe]
+      lookalikes: [Korb, Körbe]
       close: [Kinderwagen, Kasse]
     - word: Kasse
       article: die

@@ -248,7 +248,7 @@ groups:
       drawing: man-golfing-light-skin-tone
       alternatives: [Golf spielen]
       visible: [Mann, Kappe, Mütze]
-      lookalikes: [Golfball, spielen]
+      lookalikes: [Golfball, Golf, spielen]
       close: [fechten]
     - word: meditieren
       class: verb
@@ -296,7 +296,7 @@ groups:
       scene: goal-net 19 46 38; man-running-medium-light-skin-tone 72 52 64; soccer-ball 42 70 16
       alternatives: [kicken, Fußball spielen]
       visible: [Mann, Fußball, Tor]
-      lookalikes: [köpfen]
+      lookalikes: [köpfen, Elfmeter]
       close: [golfen]
     - word: köpfen
       class: verb
@@ -334,7 +334,7 @@ groups:
       scene: man-medium-skin-tone 30 40 54; trophy 74 54 50; 1st-place-medal 30 80 30
       alternatives: [siegen]
       visible: [Mann, Pokal, Medaille]
-      lookalikes: [jubeln]
+      lookalikes: [jubeln, Sieger]
     - word: jubeln
       class: verb
       split: ju-beln
@@ -469,7 +469,7 @@ groups:
       example: Wir telefonieren jeden Abend.
       scene: man-medium-skin-tone 54 50 78; telephone-receiver 26 62 44
       alternatives: [anrufen]
-      visible: [Mann, Telefon]
+      visible: [Mann, Telefon, Hörer]
       lookalikes: [hören, Handy]
       close: [fotografieren]
     - word: küssen
@@ -508,7 +508,7 @@ groups:
       scene: woman-medium-light-skin-tone 18 50 36; wrapped-gift 50 60 32; old-man-light-skin-tone 82 50 36
       alternatives: [geben, beschenken]
       visible: [Geschenk, Frau, Opa]
-      lookalikes: [Paar, Paket]
+      lookalikes: [Paar, Paket, Geburtstag, Weihnachten]
       close: [bezahlen]
     - word: anstoßen
       class: verb
@@ -760,7 +760,7 @@ groups:
       scene: t-shirt 44 56 78; sewing-needle 68 36 50; thread 84 82 26
       alternatives: [flicken]
       visible: [Nadel, Garn, T-Shirt]
-      lookalikes: [stricken, Nähmaschine]
+      lookalikes: [stricken, Nähmaschine, Nähzeug, Stoff]
       close: [malen]
     - word: stricken
       class: verb
@@ -794,6 +794,7 @@ groups:
       scene: woman-light-skin-tone 50 42 76; camera-with-flash 50 62 54
       alternatives: [knipsen]
       visible: [Frau, Kamera]
+      lookalikes: [Filmkamera]
   Mit Kopf und Sinnen:
     - word: lesen
       class: verb
@@ -865,7 +866,7 @@ groups:
       scene: ear-medium-light-skin-tone 32 52 62; musical-notes 78 42 38
       alternatives: [zuhören, Musik hören, lauschen]
       visible: [Ohr, Noten]
-      lookalikes: [singen]
+      lookalikes: [singen, Musik, Lied, Kopfhörer]
       close: [riechen]
     - word: sehen
       class: verb
@@ -897,6 +898,7 @@ groups:
       example: Im Chor singen wir vierstimmig.
       scene: woman-medium-skin-tone 38 50 66; microphone 62 76 36 flip; musical-notes 82 28 32
       visible: [Frau, Mikrofon, Noten]
+      lookalikes: [Musik, Lied, Konzert, Chor]
       close: [tanzen]
     - word: fernsehen
       class: verb

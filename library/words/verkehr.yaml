@@ -644,8 +644,8 @@ groups:
       interests: [Reisen]
       example: Am Abend schwebt ein Heißluftballon über das Dorf.
       alternatives: [Ballon]
-      visible: [Körbe]
-      lookalikes: [Luftballon, Fallschirm, fliegen]
+      visible: [Korb]
+      lookalikes: [Körbe, Luftballon, Fallschirm, fliegen]
   Auf dem Wasser:
     - word: Schiff
       article: das
