@@ -74,3 +74,7 @@ export interface HardwareKeys {
   /** Keys pressed outside text fields, as `KeyboardEvent.key`. Returns the unsubscribe. */
   onKey(callback: (key: string) => void): () => void;
 }
+
+export interface Haptics {
+  pulse(kind: 'right' | 'wrong'): void;
+}

@@ -1,0 +1,33 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+html {
+  background: #f7f8fa;
+  /* A second tap by an unsteady hand must not zoom, nor a swipe reload the page. */
+  touch-action: manipulation;
+  overscroll-behavior: none;
+}
+
+body {
+  overflow: hidden;
+  font-family: 'Inter-Regular', sans-serif;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* `!important`, because react-native-web resets the outline with a class. */
+:focus-visible:not([tabindex='-1']) {
+  outline: 4px solid #1a202c !important;
+  outline-offset: 2px;
+}
+
+[tabindex='-1']:focus {
+  outline: none;
+}
