@@ -1,0 +1,88 @@
+import { soundsOf } from '../language/phonemes';
+import { derived, derivedInIndex } from '../library/derived';
+import { itemsWithIds, type ItemIndex } from '../library/itemIndex';
+import { contentWords, isOwn, nameOf, namesOf, stemsOf, wordsMentionedIn } from '../library/names';
+import type { Item } from '../model/item';
+import type { Area } from '../model/practiceSet';
+import { couldShow, isUndescribed, meaningOf } from './meaning';
+
+export type Conflict =
+  'samePicture' | 'sameName' | 'sameSound' | 'sameStem' | 'fitsBoth' | 'unknownPicture';
+
+const stemsOfWords = derived((item: Item) => contentWords(nameOf(item)).flatMap(stemsOf));
+const pronunciation = derived((item: Item) => soundsOf(item).join(''));
+
+/** Whether `part` begins or ends `whole` and leaves a syllable over, as in Fußball but not Kreis. */
+function isPartOf(part: string, whole: string): boolean {
+  return (
+    (whole.endsWith(part) && /[aeiouy]/.test(whole.slice(0, -part.length))) ||
+    (part.length > 2 && whole.startsWith(part) && /[aeiouy]./.test(whole.slice(part.length)))
+  );
+}
+
+/** Singular and plural, Koch and kochen, or a compound and one of its parts. */
+function shareStem(a: Item, b: Item): boolean {
+  return stemsOfWords(a).some(one =>
+    stemsOfWords(b).some(other => one === other || isPartOf(one, other) || isPartOf(other, one)),
+  );
+}
+
+export function shareName(a: Item, b: Item): boolean {
+  return namesOf(a).some(name => namesOf(b).includes(name));
+}
+
+export function areFamily(a: Item, b: Item): boolean {
+  return a.relations.family !== null && a.relations.family === b.relations.family;
+}
+
+/** The words that a phrase or an own item is about. */
+const subjectsOf = derivedInIndex((item, index): Item[] => [
+  ...meaningOf(item, index).senses.flatMap(sense =>
+    sense.type === 'word' ? [] : itemsWithIds(index, sense.relations.visible),
+  ),
+  ...wordsMentionedIn(item, index),
+]);
+
+/** Whether the wording of `item` could be true of the picture of `other`. */
+function fitsPicture(item: Item, other: Item, index: ItemIndex): boolean {
+  const picture = meaningOf(other, index);
+  const isShown = (word: Item): boolean => couldShow(picture, word, index);
+  if (isShown(item)) {
+    return true;
+  }
+  if (item.relations.needs.length > 0) {
+    return itemsWithIds(index, item.relations.needs).every(isShown);
+  }
+  return (isOwn(item) || item.type !== 'word') && subjectsOf(item, index).some(isShown);
+}
+
+/** What private photos mostly show, whatever their caption. */
+const IN_SNAPSHOTS = new Set(['Menschen', 'Körper', 'Kleidung', 'Tiere', 'Orte', 'Tätigkeiten']);
+
+function mayHide(own: Item, other: Item, index: ItemIndex): boolean {
+  return isUndescribed(own, index) && !isOwn(other) && IN_SNAPSHOTS.has(other.category);
+}
+
+/** Why two items must not meet in one picture choice, or null if they may. It is symmetric. */
+export function conflictBetween(a: Item, b: Item, area: Area, index: ItemIndex): Conflict | null {
+  if (a.id === b.id || (a.photoKey !== null && a.photoKey === b.photoKey)) {
+    return 'samePicture';
+  }
+  if (shareName(a, b)) {
+    return 'sameName';
+  }
+  if (areFamily(a, b)) {
+    return meaningOf(a, index).lookalikes.has(b) ? 'fitsBoth' : null;
+  }
+  if (area === 'understanding' && pronunciation(a) === pronunciation(b)) {
+    return 'sameSound';
+  }
+  const byRelationsAlone = a.type !== 'word' && b.type !== 'word' && !isOwn(a) && !isOwn(b);
+  if (!byRelationsAlone && shareStem(a, b)) {
+    return 'sameStem';
+  }
+  if (fitsPicture(a, b, index) || fitsPicture(b, a, index)) {
+    return 'fitsBoth';
+  }
+  return mayHide(a, b, index) || mayHide(b, a, index) ? 'unknownPicture' : null;
+}

@@ -1,0 +1,142 @@
+import { derived } from '../library/derived';
+import type { ItemIndex } from '../library/itemIndex';
+import { isOwn, nameOf } from '../library/names';
+import type { Item } from '../model/item';
+import type { Area } from '../model/practiceSet';
+import { hashFraction } from '../random';
+import { likenessTo, NEARNESS, nearnessTo, standIn } from './closeness';
+import { isUndescribed } from './meaning';
+
+/** What one distractor of a trial is there for. */
+export type Role = 'unrelated' | 'looselyRelated' | 'category' | 'meaning' | 'form' | 'closest';
+
+/** The level table: the roles of the first distractors, and then the role of all others. */
+const ROLES_BY_LEVEL: Record<number, { first: Role[]; rest: Role }> = {
+  1: { first: [], rest: 'unrelated' },
+  2: { first: ['looselyRelated'], rest: 'unrelated' },
+  3: { first: [], rest: 'category' },
+  4: { first: ['meaning', 'form'], rest: 'meaning' },
+  5: { first: ['closest', 'form'], rest: 'closest' },
+};
+
+export function rolesFor(target: Item, level: number, count: number, index: ItemIndex): Role[] {
+  const plan = ROLES_BY_LEVEL[isUndescribed(target, index) ? 1 : level];
+  const first = plan?.first.filter(role => role !== 'form' || target.type === 'word') ?? [];
+  return Array.from({ length: count }, (_, slot) => first[slot] ?? plan?.rest ?? 'unrelated');
+}
+
+/** A possible distractor within one set. */
+export interface Candidate {
+  item: Item;
+  standIn: Item;
+  initial: string;
+  isMember: boolean;
+  /** How many trials of the set show it so far. */
+  uses: number;
+  luck: number;
+}
+
+const luckOf = derived((item: Item) => hashFraction(item.id));
+
+export function toCandidate(item: Item, isMember: boolean, index: ItemIndex): Candidate {
+  return {
+    item,
+    standIn: isOwn(item) ? standIn(item, index) : item,
+    initial: nameOf(item).charAt(0),
+    isMember,
+    uses: 0,
+    luck: luckOf(item),
+  };
+}
+
+/** Each outweighs all that follow: first, nothing but meaning may give the answer away. */
+const COST = {
+  otherPictureKind: 8000,
+  otherType: 4000,
+  otherWordClass: 2000,
+  otherGender: 500,
+  stepOfMeaning: 20,
+  sameInitial: 15,
+  outsideSet: 6,
+  libraryBesideOwn: 6,
+  unfamiliarBand: 3,
+  use: 2.5,
+  luck: 2,
+};
+
+/** How far a candidate is from what its role asks, in steps of meaning. */
+const MISFIT: Record<Role, (nearness: number, likeness: () => number) => number> = {
+  unrelated: (nearness, likeness) => nearness + (nearness < 1 && likeness() > 0.55 ? 1 : 0),
+  looselyRelated: nearness =>
+    nearness < NEARNESS.category ? 4 - nearness : Math.floor(nearness - NEARNESS.category) * 0.5,
+  category: nearness => {
+    if (nearness < NEARNESS.category) {
+      return 4 - nearness;
+    }
+    return nearness < NEARNESS.close ? 0 : (nearness - NEARNESS.subcategory) * 0.5;
+  },
+  meaning: nearness => NEARNESS.family - nearness,
+  form: (nearness, likeness) => (1 - likeness()) * 12 - nearness * 0.1,
+  closest: (nearness, likeness) =>
+    (NEARNESS.family - nearness - (nearness >= NEARNESS.category ? likeness() : 0)) * 3,
+};
+
+/** The least familiar band that a distractor should have at each level. */
+const LOWEST_BAND = [4, 3, 2, 1, 1];
+
+export interface Task {
+  area: Area;
+  difficulty: number;
+  index: ItemIndex;
+}
+
+/** The cost of each candidate in a role; the lowest valid one is taken. */
+export function costsFor(
+  target: Item,
+  role: Role,
+  candidates: readonly Candidate[],
+  { area, difficulty, index }: Task,
+): Float64Array {
+  const own = standIn(target, index);
+  const nearness = nearnessTo(target, index);
+  const likeness = target.type === 'word' ? likenessTo(target, area) : (): number => 0;
+  const spokenArticle =
+    area === 'understanding' && target.audioKey !== null && target.recordingHasArticle
+      ? target.article
+      : null;
+  const wordClass = target.wordClass ?? own.wordClass ?? 'noun';
+  const initial = role === 'unrelated' && target.type === 'word' ? nameOf(target).charAt(0) : null;
+  const lowestBand = LOWEST_BAND[difficulty - 1] ?? 1;
+  const misfit = MISFIT[role];
+  const spin = 1000 + luckOf(target) * 1000;
+
+  const costs = new Float64Array(candidates.length);
+  candidates.forEach((candidate, position) => {
+    const { item } = candidate;
+    let cost = 0;
+    if (item.pictureKind !== target.pictureKind) {
+      cost += COST.otherPictureKind;
+    }
+    const isOtherType = item.type !== target.type;
+    const isOtherClass = (item.wordClass ?? candidate.standIn.wordClass ?? 'noun') !== wordClass;
+    if (isOtherType || isOtherClass) {
+      // No relation says whether "fliegen" fits a bird, so across classes only distance is safe.
+      cost += isOtherType ? COST.otherType : COST.otherWordClass;
+      cost += nearness(candidate.standIn) * COST.stepOfMeaning;
+    } else {
+      cost += misfit(nearness(candidate.standIn), () => likeness(item)) * COST.stepOfMeaning;
+    }
+    if (spokenArticle !== null && (item.article ?? candidate.standIn.article) !== spokenArticle) {
+      cost += COST.otherGender;
+    }
+    costs[position] =
+      cost +
+      (candidate.initial === initial ? COST.sameInitial : 0) +
+      (candidate.isMember ? 0 : COST.outsideSet) +
+      (isOwn(target) && !isOwn(item) ? COST.libraryBesideOwn : 0) +
+      Math.max(0, lowestBand - item.frequencyBand) * COST.unfamiliarBand +
+      candidate.uses * COST.use +
+      ((candidate.luck * spin) % 1) * COST.luck;
+  });
+  return costs;
+}

@@ -1,0 +1,21 @@
+import type { Item } from '../model/item';
+
+/** The items that one therapist can use. Build a new index when they change. */
+export interface ItemIndex {
+  readonly items: readonly Item[];
+  readonly byId: ReadonlyMap<string, Item>;
+}
+
+/** Cheap: the rules derive their look-up tables on first use. */
+export function buildItemIndex(items: readonly Item[]): ItemIndex {
+  const byId = new Map<string, Item>();
+  for (const item of items) {
+    byId.set(item.id, item);
+  }
+  return { items: [...byId.values()], byId };
+}
+
+/** The items with these ids, in their order, without ids that the index lacks. */
+export function itemsWithIds(index: ItemIndex, ids: Iterable<string>): Item[] {
+  return [...ids].flatMap(id => index.byId.get(id) ?? []);
+}
