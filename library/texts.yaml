@@ -118,8 +118,8 @@ groups:
         findet im Juni auf dem eigenen Platz statt.
       questions:
         - { prompt: 'Traf der Torwart mit dem Kopf?', answer: true }
-        - { prompt: 'Fiel in der Verlängerung ein Tor?', answer: false }
         - { prompt: 'Hat Lindental das Finale erreicht?', answer: true }
+        - { prompt: 'Fiel in der Verlängerung ein Tor?', answer: false }
         - { prompt: 'Muss Lindental zum Endspiel in eine andere Stadt fahren?', answer: false }
     - title: Abschied vom Platzwart
       length: long
@@ -165,8 +165,8 @@ groups:
         um. Ihr Anschlusszug wartet dort. Wir bitten um Entschuldigung.
       questions:
         - { prompt: 'Ist Schnee der Grund für die Verspätung?', answer: false }
-        - { prompt: 'Fährt der Zug heute von Gleis sieben?', answer: true }
         - { prompt: 'Kann man im Speisewagen essen?', answer: false }
+        - { prompt: 'Fährt der Zug heute von Gleis sieben?', answer: true }
         - { prompt: 'Wartet der Zug nach Bremen?', answer: true }
     - title: Der falsche Koffer
       length: long
@@ -183,8 +183,8 @@ groups:
         Jahr zu Weihnachten. Und an Monikas Koffer hängt seitdem ein leuchtend gelbes Band.
       questions:
         - { prompt: 'Bemerkte Monika den Irrtum schon am Flughafen?', answer: false }
-        - { prompt: 'Erfuhr der Lehrer erst durch den Anruf davon?', answer: true }
         - { prompt: 'Wohnten beide im selben Hotel?', answer: false }
+        - { prompt: 'Erfuhr der Lehrer erst durch den Anruf davon?', answer: true }
         - { prompt: 'Hat Monika das Essen bezahlt?', answer: false }
         - { prompt: 'Haben die beiden heute noch Kontakt?', answer: true }
   Musik:
@@ -212,8 +212,8 @@ groups:
         ist ein Walzer. Den hat ihr Vater früher auf jeder Hochzeit gespielt.
       questions:
         - { prompt: 'Gehörte das Akkordeon ihrem Vater?', answer: true }
-        - { prompt: 'Hat Karin das Instrument verkauft?', answer: false }
         - { prompt: 'Nimmt Karin Unterricht?', answer: true }
+        - { prompt: 'Hat Karin das Instrument verkauft?', answer: false }
         - { prompt: 'Übt sie im Wohnzimmer?', answer: false }
     - title: Konzert im Dunkeln
       length: long
@@ -277,8 +277,8 @@ groups:
         Fach legte die Tischlerin mit seiner Erlaubnis einen eigenen Gruß.
       questions:
         - { prompt: 'Hatte der Kunde den Schreibtisch geerbt?', answer: false }
-        - { prompt: 'Waren die Schubladen verschieden lang?', answer: true }
         - { prompt: 'Stammte der Zettel vom Meister?', answer: false }
+        - { prompt: 'Waren die Schubladen verschieden lang?', answer: true }
         - { prompt: 'Hängt der Zettel heute an der Wand?', answer: true }
         - { prompt: 'Ist das Fach leer geblieben?', answer: false }
   Tiere:
@@ -306,8 +306,8 @@ groups:
         Korb schlafen. Morgens liegt er trotzdem immer auf dem Sofa.
       questions:
         - { prompt: 'Hat Frau Demir einen jungen Hund genommen?', answer: false }
-        - { prompt: 'Hört Bruno schlecht?', answer: true }
         - { prompt: 'Schwimmt Bruno gern?', answer: false }
+        - { prompt: 'Hört Bruno schlecht?', answer: true }
         - { prompt: 'Liegt er morgens auf dem Sofa?', answer: true }
     - title: Der Papagei am Telefon
       length: long
@@ -339,8 +339,8 @@ groups:
         können den Wagen heute bis sechs Uhr abholen.
       questions:
         - { prompt: 'Wurde das Öl gewechselt?', answer: true }
-        - { prompt: 'Sind die Bremsen kaputt?', answer: false }
         - { prompt: 'Kann Frau Berger das Auto heute holen?', answer: true }
+        - { prompt: 'Sind die Bremsen kaputt?', answer: false }
     - title: Kombi zu verkaufen
       length: medium
       band: 3
@@ -528,8 +528,8 @@ groups:
         stehen. Leider hatte ich meine Kamera nicht dabei.
       questions:
         - { prompt: 'War es warm im Wald?', answer: false }
-        - { prompt: 'Standen die Rehe am Bach?', answer: true }
         - { prompt: 'Gibt es ein Foto von den Rehen?', answer: false }
+        - { prompt: 'Standen die Rehe am Bach?', answer: true }
     - title: Das Wetter am Wochenende
       length: medium
       band: 4
@@ -607,8 +607,8 @@ groups:
         vormittags kaum ein Stuhl frei. Im Sommer soll deshalb eine Terrasse hinzukommen.
       questions:
         - { prompt: 'Gehört der Laden zu einer großen Kette?', answer: false }
-        - { prompt: 'War in dem Gebäude früher die Feuerwehr?', answer: true }
         - { prompt: 'Ist alles billiger als im Supermarkt?', answer: false }
+        - { prompt: 'War in dem Gebäude früher die Feuerwehr?', answer: true }
         - { prompt: 'Kann man sich Waren bringen lassen?', answer: true }
         - { prompt: 'Ist die Kaffee-Ecke gut besucht?', answer: true }
   Haushalt:
@@ -654,8 +654,8 @@ groups:
         Bad blieb an diesem Tag ungeputzt. Die beiden gingen lieber essen.
       questions:
         - { prompt: 'War Harald für die Küche zuständig?', answer: true }
-        - { prompt: 'Lag der Ring unter dem Herd?', answer: false }
         - { prompt: 'Hatte Harald sich einen Ersatz besorgt?', answer: true }
+        - { prompt: 'Lag der Ring unter dem Herd?', answer: false }
         - { prompt: 'Wusste Ute schon von dem zweiten Ring?', answer: true }
         - { prompt: 'Wurde die ganze Wohnung fertig geputzt?', answer: false }
   Gesundheit:
@@ -669,8 +669,8 @@ groups:
         mit. Die Praxis ist im dritten Stock. Es gibt einen Aufzug.
       questions:
         - { prompt: 'Ist der Termin am Dienstag?', answer: true }
-        - { prompt: 'Ist die Praxis im Erdgeschoss?', answer: false }
         - { prompt: 'Gibt es einen Aufzug?', answer: true }
+        - { prompt: 'Ist die Praxis im Erdgeschoss?', answer: false }
     - title: Jeden Tag ein Stück weiter
       length: medium
       band: 4
@@ -683,8 +683,8 @@ groups:
         möchte sie wieder tanzen.
       questions:
         - { prompt: 'Wurde Renate an der Hüfte operiert?', answer: false }
-        - { prompt: 'Kam der Therapeut in ihre Wohnung?', answer: true }
         - { prompt: 'Machten ihr die Übungen Spaß?', answer: false }
+        - { prompt: 'Kam der Therapeut in ihre Wohnung?', answer: true }
         - { prompt: 'Nimmt sie auf Treppen noch einen Stock?', answer: true }
     - title: Das neue Hörgerät
       length: long
@@ -858,8 +858,8 @@ groups:
         Am Abend grillen wir. Bitte bringt keine Geschenke mit. Eure Rosi
       questions:
         - { prompt: 'Wird Rosi achtzig?', answer: false }
-        - { prompt: 'Wird im Garten gefeiert?', answer: true }
         - { prompt: 'Wünscht sich Rosi Geschenke?', answer: false }
+        - { prompt: 'Wird im Garten gefeiert?', answer: true }
     - title: Der Baum ist zu groß
       length: medium
       band: 4
@@ -872,8 +872,8 @@ groups:
         Mütze. Allen gefiel es so gut, dass wir es wieder so machen.
       questions:
         - { prompt: 'Hat der Vater den Baum ausgesucht?', answer: true }
-        - { prompt: 'Wurde die Spitze abgesägt?', answer: false }
         - { prompt: 'Hingen Äpfel am Baum?', answer: true }
+        - { prompt: 'Wurde die Spitze abgesägt?', answer: false }
         - { prompt: 'Will die Familie wieder draußen feiern?', answer: true }
     - title: Das Fest in der Lindenstraße
       length: long
@@ -1033,8 +1033,8 @@ groups:
         in ihren Kasten zurück.
       questions:
         - { prompt: 'Kam der Vorschlag vom Intendanten?', answer: false }
-        - { prompt: 'Waren alle Karten für den Abend verkauft?', answer: true }
         - { prompt: 'Passte ihr das Kostüm genau?', answer: false }
+        - { prompt: 'Waren alle Karten für den Abend verkauft?', answer: true }
         - { prompt: 'Half Edith auf der Bühne einem Kollegen?', answer: true }
         - { prompt: 'Nahm sie die neue Rolle an?', answer: false }
   Handarbeit:

@@ -1,0 +1,127 @@
+groups:
+  Im Verkehr:
+    - family: polizei-folgt
+      text: Das rote Auto wird von der Polizei verfolgt.
+      level: 5
+      band: 4
+      interests: [Auto]
+      scene: automobile 25 46 48; police-car 75 46 48; ground 50 70 100
+      needs: [Auto, Polizeiauto]
+      shows: [Auto, Polizeiauto]
+    - family: polizei-folgt
+      text: Dem Polizeiauto fährt ein rotes Auto hinterher.
+      level: 5
+      band: 4
+      interests: [Auto]
+      scene: police-car 25 46 48; automobile 75 46 48; ground 50 70 100
+      needs: [Polizeiauto, Auto]
+      shows: [Polizeiauto, Auto]
+    - family: polizei-folgt
+      text: Dem roten Auto kommt die Polizei entgegen.
+      level: 5
+      band: 4
+      interests: [Auto]
+      scene: automobile 25 46 48 flip; police-car 75 46 48; ground 50 70 100
+      needs: [Auto, Polizeiauto]
+      shows: [Auto, Polizeiauto]
+    - family: dach-ladung
+      text: Auf dem Dach des Autos steht ein Fahrrad.
+      level: 4
+      band: 4
+      interests: [Auto, Reisen]
+      scene: automobile 50 56 86; bicycle 54 26 50
+      needs: [Auto, Fahrrad]
+      shows: [Auto, Fahrrad]
+    - family: dach-ladung
+      text: Das Auto hat einen Koffer auf dem Dach.
+      level: 4
+      band: 4
+      interests: [Auto, Reisen]
+      scene: automobile 50 56 86; luggage 54 36 44 turn=55
+      needs: [Auto, Koffer]
+      shows: [Auto, Koffer]
+    - family: dach-ladung
+      text: Das Auto bringt eine Tanne nach Hause.
+      level: 4
+      band: 4
+      interests: [Auto, Reisen]
+      scene: automobile 50 56 86; evergreen-tree 54 34 56 turn=90
+      needs: [Auto, Tanne]
+      shows: [Auto, Tanne, Baum]
+    - family: dach-ladung
+      text: Das Fahrrad steht hinter dem Auto.
+      level: 4
+      band: 4
+      interests: [Auto, Reisen]
+      scene: automobile 30 48 60; bicycle 80 58 40
+      needs: [Auto, Fahrrad]
+      shows: [Auto, Fahrrad]
+    - family: an-der-ampel
+      text: Der Bus wartet an der Ampel.
+      level: 4
+      band: 4
+      interests: [Auto]
+      scene: vertical-traffic-light 14 36 44; bus 62 54 72
+      needs: [Ampel, Bus]
+      shows: [Ampel, Bus]
+    - family: an-der-ampel
+      text: An der Ampel hält ein Motorrad.
+      level: 4
+      band: 4
+      interests: [Auto]
+      scene: vertical-traffic-light 14 36 44; motorcycle 62 54 70
+      needs: [Ampel, Motorrad]
+      shows: [Ampel, Motorrad]
+    - family: an-der-ampel
+      text: Ein Taxi steht an der Ampel.
+      level: 4
+      band: 4
+      interests: [Auto]
+      scene: vertical-traffic-light 14 36 44; taxi 62 54 72
+      needs: [Ampel, Taxi]
+      shows: [Ampel, Taxi, Auto]
+    - family: traktor-reihe
+      text: Vor dem Lastwagen fährt ein Traktor.
+      level: 5
+      band: 3
+      interests: [Auto, Landleben]
+      scene: tractor 25 48 48; delivery-truck 75 47 50; ground 50 72 100
+      needs: [Traktor, Lastwagen]
+      shows: [Traktor, Lastwagen]
+    - family: traktor-reihe
+      text: Hinter dem Lastwagen fährt ein Traktor.
+      level: 5
+      band: 3
+      interests: [Auto, Landleben]
+      scene: delivery-truck 25 47 50; tractor 75 48 48; ground 50 72 100
+      needs: [Lastwagen, Traktor]
+      shows: [Lastwagen, Traktor]
+    - family: traktor-reihe
+      text: Traktor und Lastwagen fahren aufeinander zu.
+      level: 5
+      band: 3
+      interests: [Auto, Landleben]
+      scene: tractor 24 48 46 flip; delivery-truck 76 47 48; ground 50 72 100
+      needs: [Traktor, Lastwagen]
+      shows: [Traktor, Lastwagen]
+    - text: Das Auto steht an der Tankstelle.
+      level: 4
+      band: 4
+      interests: [Auto]
+      scene: fuel-pump 22 48 48; automobile 66 52 64
+      needs: [Tankstelle, Auto]
+      shows: [Tankstelle, Auto]
+    - text: Das Auto ist gegen einen Baum gefahren.
+      level: 4
+      band: 4
+      interests: [Auto]
+      scene: deciduous-tree 26 46 74; automobile 64 56 64; collision 34 72 28
+      needs: [Baum, Auto]
+      shows: [Baum, Auto]
+    - text: Das Auto wird von einer Mechanikerin repariert.
+      level: 5
+      band: 4
+      interests: [Auto]
+      scene: woman-mechanic-medium-skin-tone 32 30 56; automobile 62 62 72
+      needs: [Auto]
+      shows: [Mechaniker, Frau, Auto, Schraubenschlüssel, Kappe]

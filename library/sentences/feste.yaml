@@ -1,0 +1,102 @@
+groups:
+  Feiern:
+    - family: geschenk-baum
+      text: Unter dem Weihnachtsbaum liegt nur ein Geschenk.
+      level: 4
+      band: 4
+      interests: [Feste]
+      scene: christmas-tree 50 44 86; wrapped-gift 74 84 28
+      needs: [Weihnachtsbaum, Geschenk]
+      shows: [Weihnachtsbaum, Tanne, Baum, Geschenk, Stern]
+    - family: geschenk-baum
+      text: Unter dem Weihnachtsbaum liegen drei Geschenke.
+      level: 4
+      band: 4
+      interests: [Feste]
+      scene: christmas-tree 50 44 86; wrapped-gift 20 85 27; wrapped-gift 50 85 27; wrapped-gift 80 85 27
+      needs: [Weihnachtsbaum, Geschenk]
+      shows: [Weihnachtsbaum, Tanne, Baum, Geschenk, Stern]
+    - family: geschenk-baum
+      text: Am Weihnachtsbaum fehlen noch die Geschenke.
+      level: 4
+      band: 4
+      interests: [Feste]
+      scene: christmas-tree 50 48 90
+      needs: [Weihnachtsbaum]
+      shows: [Weihnachtsbaum, Tanne, Baum, Stern]
+    - family: geburtstag-wer
+      text: Oma bekommt eine Geburtstagstorte.
+      level: 4
+      band: 4
+      interests: [Feste, Familie]
+      scene: old-woman-medium-light-skin-tone 32 36 58; birthday-cake 72 70 52
+      needs: [Oma, Torte]
+      shows: [Oma, Torte, Frau, Kerze]
+    - family: geburtstag-wer
+      text: Opa feiert mit einer Torte Geburtstag.
+      level: 4
+      band: 4
+      interests: [Feste, Familie]
+      scene: old-man-medium-light-skin-tone 32 36 58; birthday-cake 72 70 52
+      needs: [Opa, Torte]
+      shows: [Opa, Torte, Mann, Kerze]
+    - family: geburtstag-wer
+      text: Die Torte ist für das Mädchen.
+      level: 4
+      band: 4
+      interests: [Feste, Familie]
+      scene: girl-medium-light-skin-tone 32 36 58; birthday-cake 72 70 52
+      needs: [Mädchen, Torte]
+      shows: [Mädchen, Kind, Torte, Kerze]
+    - family: geschenk-groesse
+      text: Das Geschenk ist größer als die Torte.
+      level: 5
+      band: 3
+      interests: [Feste]
+      scene: wrapped-gift 35 50 68; birthday-cake 84 68 30
+      needs: [Geschenk, Torte]
+      shows: [Geschenk, Torte, Kerze]
+    - family: geschenk-groesse
+      text: Das Geschenk ist kleiner als die Torte.
+      level: 5
+      band: 3
+      interests: [Feste]
+      scene: wrapped-gift 16 70 28; birthday-cake 65 50 68
+      needs: [Geschenk, Torte]
+      shows: [Geschenk, Torte, Kerze]
+    - family: geschenk-groesse
+      text: Geschenk und Torte sind etwa gleich groß.
+      level: 5
+      band: 3
+      interests: [Feste]
+      scene: wrapped-gift 25 52 48; birthday-cake 75 52 48
+      needs: [Geschenk, Torte]
+      shows: [Geschenk, Torte, Kerze]
+    - text: Das Brautpaar steht vor der Kirche.
+      level: 4
+      band: 4
+      interests: [Feste]
+      scene: church 50 34 66; woman-with-veil-medium-light-skin-tone 26 76 46; man-in-tuxedo-medium-skin-tone 74 76 46
+      needs: [Kirche, Braut]
+      shows: [Kirche, Braut, Frau, Bräutigam, Mann]
+    - text: Der Schneemann hält einen Luftballon.
+      level: 4
+      band: 4
+      interests: [Feste]
+      scene: balloon 66 30 52; snowman-without-snow 42 60 76
+      needs: [Luftballon, Schneemann]
+      shows: [Luftballon, Schneemann, Hut]
+    - text: Der Hase bringt einen Korb mit Eiern.
+      level: 4
+      band: 4
+      interests: [Feste]
+      scene: rabbit 72 48 56; egg 20 54 20; egg 36 54 20; basket 28 68 48
+      needs: [Hase, Ei, Korb]
+      shows: [Hase, Ei, Korb]
+    - text: Auf das Fest wird mit Sekt angestoßen.
+      level: 5
+      band: 4
+      interests: [Feste]
+      scene: clinking-glasses 50 54 84; confetti-ball 16 16 28
+      needs: [Sekt]
+      shows: [anstoßen, Sekt, Konfetti, Glas]

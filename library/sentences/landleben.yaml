@@ -1,0 +1,119 @@
+groups:
+  Auf dem Hof:
+    - family: hof-reihe
+      text: Dem Pferd folgt eine Kuh.
+      level: 5
+      band: 3
+      interests: [Landleben, Tiere]
+      scene: horse 25 52 50; cow 75 54 50
+      needs: [Pferd, Kuh]
+      shows: [Pferd, Kuh]
+    - family: hof-reihe
+      text: Der Kuh folgt ein Pferd.
+      level: 5
+      band: 3
+      interests: [Landleben, Tiere]
+      scene: cow 25 54 50; horse 75 52 50
+      needs: [Kuh, Pferd]
+      shows: [Kuh, Pferd]
+    - family: hof-reihe
+      text: Pferd und Kuh laufen voneinander weg.
+      level: 5
+      band: 3
+      interests: [Landleben, Tiere]
+      scene: horse 24 52 48; cow 76 54 48 flip
+      needs: [Pferd, Kuh]
+      shows: [Pferd, Kuh]
+    - family: ente-kueken
+      text: Die Ente hat nur ein Küken.
+      level: 4
+      band: 4
+      interests: [Landleben, Tiere]
+      scene: duck 34 48 64; baby-chick 80 68 26
+      needs: [Ente, Küken]
+      shows: [Ente, Vogel, Küken]
+    - family: ente-kueken
+      text: Der Ente laufen zwei Küken hinterher.
+      level: 4
+      band: 4
+      interests: [Landleben, Tiere]
+      scene: duck 26 50 52; baby-chick 63 65 24; baby-chick 87 65 24
+      needs: [Ente, Küken]
+      shows: [Ente, Vogel, Küken]
+    - family: ente-kueken
+      text: Die Ente ist mit vier Küken unterwegs.
+      level: 4
+      band: 4
+      interests: [Landleben, Tiere]
+      scene: duck 50 34 58; baby-chick 14 80 24; baby-chick 38 80 24; baby-chick 62 80 24; baby-chick 86 80 24
+      needs: [Ente, Küken]
+      shows: [Ente, Vogel, Küken]
+    - family: hahn-platz
+      text: Der Hahn steht auf dem Traktor.
+      level: 4
+      band: 3
+      interests: [Landleben, Tiere]
+      scene: tractor 50 64 70; rooster 62 21 38
+      needs: [Traktor, Hahn]
+      shows: [Traktor, Hahn, Vogel]
+    - family: hahn-platz
+      text: Der Hahn sitzt auf dem Rücken der Kuh.
+      level: 4
+      band: 3
+      interests: [Landleben, Tiere]
+      scene: cow 50 64 76; rooster 62 28 38
+      needs: [Kuh, Hahn]
+      shows: [Kuh, Hahn, Vogel]
+    - family: hahn-platz
+      text: Der Hahn steht vor dem Traktor.
+      level: 4
+      band: 3
+      interests: [Landleben, Tiere]
+      scene: tractor 66 50 66; rooster 17 66 34 flip
+      needs: [Traktor, Hahn]
+      shows: [Traktor, Hahn, Vogel]
+    - family: mitte-weide
+      text: Das Tier, das in der Mitte steht, ist ein Schwein.
+      level: 5
+      band: 3
+      interests: [Landleben, Tiere]
+      scene: ewe 17 52 34; pig 50 52 34; goat 83 51 34
+      needs: [Schwein]
+      shows: [Schaf, Schwein, Ziege]
+    - family: mitte-weide
+      text: Zwischen Schwein und Ziege steht das Schaf.
+      level: 5
+      band: 3
+      interests: [Landleben, Tiere]
+      scene: pig 17 52 34; ewe 50 52 34; goat 83 51 34
+      needs: [Schwein, Schaf, Ziege]
+      shows: [Schwein, Schaf, Ziege]
+    - family: mitte-weide
+      text: Die Ziege wird von Schaf und Schwein in die Mitte genommen.
+      level: 5
+      band: 3
+      interests: [Landleben, Tiere]
+      scene: ewe 17 52 34 flip; goat 50 51 34; pig 83 52 34
+      needs: [Schaf, Ziege, Schwein]
+      shows: [Schaf, Ziege, Schwein]
+    - text: Der Bauer steht bei seinem Schwein.
+      level: 4
+      band: 4
+      interests: [Landleben]
+      scene: man-farmer-medium-light-skin-tone 32 44 62; pig 76 68 46
+      needs: [Bauer, Schwein]
+      shows: [Bauer, Mann, Schwein, Hut, Mistgabel]
+    - text: Die Bäuerin hat einen Korb voller Eier.
+      level: 4
+      band: 4
+      interests: [Landleben]
+      scene: woman-farmer-light-skin-tone 32 42 62; egg 64 62 20; egg 84 62 20; egg 74 58 20; basket 74 74 46
+      needs: [Bäuerin, Ei, Korb]
+      shows: [Bäuerin, Frau, Ei, Korb, Hut, Mistgabel]
+    - text: Das Pferd bekommt einen Apfel.
+      level: 4
+      band: 4
+      interests: [Landleben]
+      scene: horse 66 56 66; palm-up-hand-medium-light-skin-tone 17 54 34; red-apple 20 40 22
+      needs: [Pferd, Apfel]
+      shows: [Pferd, Hand, Apfel]
