@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { LARGEST_FONT_SCALE, palette, typeface, typeSize } from '../../theme';
+
+interface AppTextProps extends TextProps {
+  variant?: 'body' | 'muted' | 'bold' | 'heading' | 'title' | 'word';
+  color?: string;
+  centered?: boolean;
+  /** Makes it a heading for screen readers. */
+  headingLevel?: 1 | 2 | 3;
+}
+
+export function AppText({
+  variant = 'body',
+  color,
+  centered,
+  headingLevel,
+  style,
+  ...text
+}: AppTextProps): ReactElement {
+  const heading = headingLevel ? { role: 'heading' as const, 'aria-level': headingLevel } : null;
+  return (
+    <Text
+      maxFontSizeMultiplier={LARGEST_FONT_SCALE}
+      style={[
+        styles.body,
+        styles[variant],
+        centered && styles.centered,
+        color ? { color } : null,
+        style,
+      ]}
+      {...heading}
+      {...text}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    fontFamily: typeface.regular,
+    fontSize: typeSize.body,
+    lineHeight: 29,
+    color: palette.ink,
+  },
+  muted: { color: palette.mutedInk },
+  bold: { fontFamily: typeface.bold },
+  heading: { fontFamily: typeface.bold, fontSize: typeSize.heading, lineHeight: 33 },
+  title: { fontFamily: typeface.bold, fontSize: typeSize.title, lineHeight: 37 },
+  word: { fontFamily: typeface.bold, fontSize: typeSize.word, lineHeight: 48 },
+  centered: { textAlign: 'center' },
+});

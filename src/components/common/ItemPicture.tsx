@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useMediaUri } from '../../hooks/useMediaUri';
+import { corner, palette } from '../../theme';
+import { Bitmap } from './Bitmap';
+import { Icon } from './Icon';
+
+interface ItemPictureProps {
+  photoKey: string | null;
+  /** The edge of a square picture; without it, `style` gives the size. */
+  size?: number;
+  /** For screen readers; leave out where the text beside it says the same. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An item's picture from the device's media store, or the placeholder. */
+export function ItemPicture({ photoKey, size, label, style }: ItemPictureProps): ReactElement {
+  const uri = useMediaUri(photoKey);
+  return (
+    <View
+      accessible={label !== undefined}
+      role={label === undefined ? undefined : 'img'}
+      aria-label={label}
+      style={[
+        styles.frame,
+        uri === null && styles.placeholder,
+        size ? { width: size, height: size } : null,
+        style,
+      ]}
+    >
+      {uri ? (
+        <Bitmap uri={uri} />
+      ) : (
+        uri === null && <Icon name="image-off-outline" size={40} color={palette.outline} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: corner.button,
+    backgroundColor: palette.card,
+  },
+  placeholder: { backgroundColor: palette.page },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { corner, palette } from '../../theme';
+import { Icon, type IconName } from './Icon';
+
+interface RoundBadgeProps {
+  icon: IconName;
+  size: number;
+  /** A solid colour under a white icon, in place of the pale green. */
+  fill?: string;
+}
+
+export function RoundBadge({ icon, size, fill }: RoundBadgeProps): ReactElement {
+  return (
+    <View
+      style={[styles.badge, { width: size, height: size, backgroundColor: fill ?? palette.tint }]}
+    >
+      <Icon
+        name={icon}
+        size={Math.round(size * 0.6)}
+        color={fill ? palette.card : palette.brandLight}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.round },
+});

@@ -1,0 +1,27 @@
+import { createContext, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { LayoutSide } from '../../domain/model/patient';
+import { WIDE_FROM } from '../theme';
+
+const SIDE_SHARE = 0.62;
+const NARROWEST_PAGE = 360;
+
+export const LayoutSideContext = createContext<LayoutSide>('full');
+
+export interface PageSize {
+  width: number;
+  height: number;
+  wide: boolean;
+  side: LayoutSide;
+}
+
+/** The room that a screen has, after the patient's left or right setting. */
+export function usePageSize(): PageSize {
+  const window = useWindowDimensions();
+  const side = useContext(LayoutSideContext);
+  const width =
+    side === 'full'
+      ? window.width
+      : Math.min(window.width, Math.max(NARROWEST_PAGE, window.width * SIDE_SHARE));
+  return { width, height: window.height, wide: width >= WIDE_FROM, side };
+}

@@ -1,0 +1,3 @@
+export const progress = {} as const;
+
+export const report = {} as const;

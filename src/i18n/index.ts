@@ -1,0 +1,42 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { builder } from './de/builder';
+import { common, areas, failures, severities, itemTypes } from './de/common';
+import { exercise } from './de/exercise';
+import { itemEditor } from './de/itemEditor';
+import { patient } from './de/patient';
+import { progress, report } from './de/report';
+import { signIn } from './de/signIn';
+import { therapist } from './de/therapist';
+
+const translation = {
+  common,
+  areas,
+  severities,
+  itemTypes,
+  failures,
+  signIn,
+  patient,
+  exercise,
+  progress,
+  therapist,
+  builder,
+  itemEditor,
+  report,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'de',
+  resources: { de: { translation } },
+  initAsync: false,
+  // React renders every value as text.
+  interpolation: { escapeValue: false },
+});
+
+export { i18next };

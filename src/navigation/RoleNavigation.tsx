@@ -1,0 +1,60 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { Suspense, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Waiting } from '../components/common/Waiting';
+import { palette } from '../theme';
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: palette.brand, background: palette.page },
+};
+
+/** Screens draw their own title bar, and appear at once. */
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  animation: 'none',
+};
+
+/** For screens that load their code when first opened. */
+export function suspendedScreen({ children }: { children: ReactNode }): ReactElement {
+  return <Suspense fallback={<Waiting />}>{children}</Suspense>;
+}
+
+type PathConfig = NonNullable<LinkingOptions<ParamListBase>['config']>;
+
+interface RoleNavigationProps {
+  firstScreen: string;
+  paths: PathConfig['screens'];
+  children: ReactNode;
+}
+
+/** Each role has a container of its own, so that no history survives a change of user. */
+export function RoleNavigation({
+  firstScreen,
+  paths,
+  children,
+}: RoleNavigationProps): ReactElement {
+  const { t } = useTranslation();
+  const linking = useMemo(
+    () => ({
+      prefixes: [],
+      config: { path: 'app', initialRouteName: firstScreen, screens: paths },
+    }),
+    [firstScreen, paths],
+  );
+  return (
+    <NavigationContainer
+      theme={THEME}
+      linking={linking}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,44 @@
+import { lazy, Suspense, useEffect, type ReactElement } from 'react';
+import { Waiting } from '../components/common/Waiting';
+import { useObservable } from '../hooks/useObservable';
+import { SteadyTapsContext } from '../hooks/useTapGuard';
+import { FaultScreen } from '../screens/FaultScreen';
+import { restoreAccount } from '../services/account/account';
+import { accountState, type AccountState } from '../services/account/accountState';
+import { PatientRoot } from './PatientRoot';
+import { SignInNavigator } from './SignInNavigator';
+
+// Patients never download the therapist's screens.
+const TherapistNavigator = lazy(async () => ({
+  default: (await import('./TherapistNavigator')).TherapistNavigator,
+}));
+
+function screensFor(account: AccountState): ReactElement {
+  switch (account.stage) {
+    case 'starting':
+      return <Waiting />;
+    case 'broken':
+      return <FaultScreen error={account.error} onRetry={restoreAccount} />;
+    case 'signedOut':
+      return <SignInNavigator serverAddress={account.serverAddress} cause={account.cause} />;
+    default:
+      return account.user.role === 'therapist' ? (
+        <TherapistNavigator user={account.user} />
+      ) : (
+        <PatientRoot user={account.user} stage={account.stage} />
+      );
+  }
+}
+
+/** Shows the part of the app that the sign-in allows. */
+export function RootSwitch(): ReactElement {
+  const account = useObservable(accountState);
+  useEffect(() => {
+    void restoreAccount();
+  }, []);
+  return (
+    <SteadyTapsContext value={'user' in account && account.user.role === 'patient'}>
+      <Suspense fallback={<Waiting />}>{screensFor(account)}</Suspense>
+    </SteadyTapsContext>
+  );
+}

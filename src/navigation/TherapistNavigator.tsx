@@ -1,0 +1,26 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { IdleSignOut } from '../components/account/IdleSignOut';
+import { SourcesScreen } from '../screens/SourcesScreen';
+import type { SignedInUser } from '../services/account/signedInUser';
+import { RoleNavigation, STACK_OPTIONS, suspendedScreen } from './RoleNavigation';
+import { THERAPIST_PATHS, THERAPIST_TAB_PATHS, type TherapistRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<TherapistRoutes>();
+const PATHS = { ...THERAPIST_PATHS, TherapistTabs: { screens: THERAPIST_TAB_PATHS } };
+
+interface TherapistNavigatorProps {
+  user: SignedInUser;
+}
+
+export function TherapistNavigator({ user }: TherapistNavigatorProps): ReactElement {
+  return (
+    <IdleSignOut user={user}>
+      <RoleNavigation firstScreen="TherapistTabs" paths={PATHS}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={suspendedScreen}>
+          <Stack.Screen name="Sources" component={SourcesScreen} />
+        </Stack.Navigator>
+      </RoleNavigation>
+    </IdleSignOut>
+  );
+}

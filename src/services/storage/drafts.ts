@@ -1,0 +1,24 @@
+import { currentUser } from '../account/currentUser';
+import { UNSENT } from './unsent';
+
+/** Unsaved edits, kept on the device under the patient they concern (null for none). */
+function draftKey(patientId: string | null, name: string): string {
+  return `${UNSENT.drafts}${patientId ?? 'general'}/${name}`;
+}
+
+export function readDraft<T>(patientId: string | null, name: string): Promise<T | null> {
+  return currentUser().store.read<T>(draftKey(patientId, name));
+}
+
+export function writeDraft(patientId: string | null, name: string, draft: unknown): Promise<void> {
+  return currentUser().store.write({ [draftKey(patientId, name)]: draft });
+}
+
+export function removeDraft(patientId: string | null, name: string): Promise<void> {
+  return currentUser().store.remove([draftKey(patientId, name)]);
+}
+
+export async function removeDraftsOf(patientId: string): Promise<void> {
+  const { store } = currentUser();
+  await store.remove(await store.keys(draftKey(patientId, '')));
+}
