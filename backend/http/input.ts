@@ -20,7 +20,9 @@ function requireRecord(input: unknown): Record<string, unknown> {
 /** The input as the schema cleans it, without unknown fields; or a 400. */
 export function parseInput<Value>(schema: Schema<Value>, input: unknown): Value {
   try {
-    return schema.validateSync(requireRecord(input), { stripUnknown: true });
+    // yup does not apply the default of a strict field by itself.
+    const fields = { ...schema.getDefault(), ...requireRecord(input) };
+    return schema.validateSync(fields, { stripUnknown: true });
   } catch (error) {
     if (ValidationError.isError(error)) {
       throw invalidInput(error.message.slice(0, MESSAGE_LENGTH));
