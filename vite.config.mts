@@ -2,10 +2,10 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-import { PROJECT_ROOT } from './web/build/cache.ts';
-import { fonts } from './web/build/fonts.ts';
-import { precompress } from './web/build/precompress.ts';
-import { worklets } from './web/build/worklets.ts';
+import { PROJECT_ROOT } from './web/build/cache';
+import { fonts } from './web/build/fonts';
+import { precompress } from './web/build/precompress';
+import { worklets } from './web/build/worklets';
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 const PAGE_COLOUR = '#F7F8FA';

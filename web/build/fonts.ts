@@ -2,7 +2,7 @@ import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import subsetFont from 'subset-font';
 import { type Plugin, normalizePath } from 'vite';
-import { PROJECT_ROOT, cachedFile } from './cache.ts';
+import { PROJECT_ROOT, cachedFile } from './cache';
 
 const INTER = path.join(PROJECT_ROOT, 'node_modules/@expo-google-fonts/inter');
 const ICONS = path.join(

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import type { Plugin } from 'vite';
-import { cachedFile } from './cache.ts';
+import { cachedFile } from './cache';
 
 async function compress(file: string): Promise<void> {
   const bytes = await readFile(file);

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import type { Plugin } from 'vite';
-import { PROJECT_ROOT, cachedFile } from './cache.ts';
+import { PROJECT_ROOT, cachedFile } from './cache';
 
 const require = createRequire(import.meta.url);
 

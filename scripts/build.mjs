@@ -1,0 +1,5 @@
+import { ensureBuilds } from './lib/builds.mjs';
+import { ensurePackages } from './lib/packages.mjs';
+
+await ensurePackages();
+await ensureBuilds();

@@ -1,0 +1,33 @@
+import { existsSync } from 'node:fs';
+import { fromRoot, mustRun, readJson, say } from './run.mjs';
+
+// npm writes this once an install has finished.
+const INSTALLED = fromRoot('node_modules/.package-lock.json');
+
+function matchesLockfile() {
+  const installed = readJson(INSTALLED).packages;
+  return Object.entries(readJson(fromRoot('package-lock.json')).packages).every(
+    ([place, wanted]) =>
+      place === '' ||
+      wanted.optional ||
+      wanted.devOptional ||
+      installed[place]?.version === wanted.version,
+  );
+}
+
+export async function ensurePackages() {
+  const hasInstall = existsSync(INSTALLED);
+  if (hasInstall && matchesLockfile()) {
+    return;
+  }
+  say('Installing packages. The first time takes a few minutes.');
+  const install = hasInstall ? ['install', '--no-save'] : ['ci'];
+  const flags = ['--include=dev', '--no-audit', '--no-fund', '--loglevel=error'];
+  // An outer `npm pack --dry-run` or `npm install --global` hands its settings down.
+  const ownSettings = ['--global=false', '--dry-run=false'];
+  await mustRun(['npm', ...install, ...flags, ...ownSettings], {
+    output: 'stderr',
+    env: { SPRACHWEG_INSTALL_ONLY: '1' },
+    shell: process.platform === 'win32',
+  });
+}
