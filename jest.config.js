@@ -1,4 +1,8 @@
+const { availableParallelism } = require('node:os');
+const nativeProject = require('./test/jest/native.config');
+
 module.exports = {
   testTimeout: 60000,
-  projects: ['<rootDir>/test/jest/node.config.js'],
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  projects: ['<rootDir>/test/jest/node.config.js', nativeProject('ios'), nativeProject('android')],
 };

@@ -1,0 +1,3 @@
+export const pulses: string[] = [];
+
+export default { trigger: (kind: string) => pulses.push(kind) };

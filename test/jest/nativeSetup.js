@@ -1,0 +1,3 @@
+const { AppState } = require('react-native');
+
+AppState.currentState = 'active';
