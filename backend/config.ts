@@ -13,6 +13,8 @@ export interface Config {
   publicUrl: string | null;
   /** Holds the SQLite file and the media. In demo mode, a temp folder that ends with the server. */
   dataDir: string;
+  /** The marks of deleted patients, which must outlive a restore. */
+  deletionsDir: string;
   webDir: string;
   databaseUrl: string | null;
   smtpUrl: string | null;
@@ -60,7 +62,7 @@ function readTls(env: Environment): Config['tls'] {
   return certFile && keyFile ? { certFile, keyFile } : null;
 }
 
-function baseConfig(env: Environment): Omit<Config, 'mode' | 'port' | 'dataDir'> {
+function baseConfig(env: Environment): Omit<Config, 'mode' | 'port' | 'dataDir' | 'deletionsDir'> {
   return {
     host: LOOPBACK,
     publicUrl: null,
@@ -77,11 +79,13 @@ function baseConfig(env: Environment): Omit<Config, 'mode' | 'port' | 'dataDir'>
 /** Local mode, or production where `PUBLIC_URL` is set. */
 export function readConfig(env: Environment): Config {
   const base = baseConfig(env);
+  const dataDir = resolve(setting(env, 'DATA_DIR') ?? 'data');
   const local: Config = {
     ...base,
     mode: 'local',
     port: readPort(env, DEFAULT_PORT),
-    dataDir: resolve(setting(env, 'DATA_DIR') ?? 'data'),
+    dataDir,
+    deletionsDir: resolve(setting(env, 'DELETIONS_DIR') ?? join(dataDir, 'deletions')),
     databaseUrl: readUrl(env, 'DATABASE_URL', ['postgres:', 'postgresql:']),
     smtpUrl: readUrl(env, 'SMTP_URL', ['smtp:', 'smtps:']),
     mailFrom: setting(env, 'MAIL_FROM') ?? base.mailFrom,
@@ -104,10 +108,13 @@ export function readConfig(env: Environment): Config {
 
 /** Ignores every setting that could put the fixed codes in front of real data or a network. */
 export function demoConfig(env: Environment): Config {
+  const port = readPort(env, DEMO_PORT);
+  const dataDir = mkdtempSync(join(tmpdir(), 'sprachweg-demo-'));
   return {
     ...baseConfig(env),
     mode: 'demo',
-    port: readPort(env, DEMO_PORT),
-    dataDir: mkdtempSync(join(tmpdir(), 'sprachweg-demo-')),
+    port,
+    dataDir,
+    deletionsDir: join(dataDir, 'deletions'),
   };
 }

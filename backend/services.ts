@@ -24,6 +24,7 @@ export async function openServices(
   { clock = systemClock, log = terminalLog, mailer = createMailer(config, log) }: Substitutes = {},
 ): Promise<Services> {
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  await mkdir(config.deletionsDir, { recursive: true, mode: 0o700 });
   const db = await openDatabase(config, log);
   try {
     await migrate(db);

@@ -19,6 +19,8 @@ import type { Tables } from './tables';
 export type Db = Kysely<Tables>;
 
 export const SQLITE_FILE = 'sprachweg.db';
+/** By this name, a restore sees that a server is still connected. */
+export const POSTGRES_CLIENT_NAME = 'sprachweg';
 
 async function sqliteDialect({ mode, dataDir }: Config): Promise<Dialect> {
   const { default: Sqlite } = await import('better-sqlite3');
@@ -39,7 +41,7 @@ async function postgresDialect(connectionString: string, log: Log): Promise<Dial
   const { default: pg } = await import('pg');
   // Counts and sums come as numbers, as they do from SQLite.
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString });
+  const pool = new pg.Pool({ connectionString, application_name: POSTGRES_CLIENT_NAME, min: 1 });
   pool.on('error', error => log.error('An idle database connection failed', error));
   return new PostgresDialect({ pool });
 }
@@ -70,5 +72,13 @@ const ROWS_PER_STATEMENT = 500;
 export function inChunks<Row>(rows: readonly Row[]): Row[][] {
   return Array.from({ length: Math.ceil(rows.length / ROWS_PER_STATEMENT) }, (_, index) =>
     rows.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
+  );
+}
+
+/** Runs several queries on one state of the database. */
+export function inSnapshot<Result>(db: Db, read: (db: Db) => Promise<Result>): Promise<Result> {
+  const transaction = db.transaction();
+  return (isPostgres(db) ? transaction.setIsolationLevel('repeatable read') : transaction).execute(
+    read,
   );
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Db } from './database';
+import { lockingRows, type Db } from './database';
 
 /**
  * Moves the feed cursor of this therapist's patients; call it in the transaction of the change.
@@ -11,4 +11,10 @@ export async function markChanged(db: Db, therapistId: string): Promise<void> {
     .set({ changeToken: randomUUID() })
     .where('userId', '=', therapistId)
     .execute();
+}
+
+/** Makes the therapist's other changes wait until this transaction ends. */
+export async function lockTherapist(db: Db, therapistId: string): Promise<void> {
+  const query = db.selectFrom('therapists').select('userId').where('userId', '=', therapistId);
+  await lockingRows(db, query).execute();
 }

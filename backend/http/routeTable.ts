@@ -1,7 +1,23 @@
 import { authRoutes } from '../auth/routes';
+import { itemRoutes } from '../items/routes';
+import { libraryRoutes } from '../library/routes';
+import { mediaRoutes } from '../media/routes';
 import { patientRoutes } from '../patients/routes';
+import { practiceRoutes } from '../practice/routes';
+import { privacyRoutes } from '../privacy/routes';
+import { setRoutes } from '../sets/routes';
 import { healthRoute } from './health';
 import type { Route } from './route';
 
 /** Every call of the API. Each needs a fixture in testing/routeFixtures.ts. */
-export const ROUTE_TABLE: readonly Route[] = [healthRoute, ...authRoutes, ...patientRoutes];
+export const ROUTE_TABLE: readonly Route[] = [
+  healthRoute,
+  ...authRoutes,
+  ...patientRoutes,
+  ...setRoutes,
+  ...practiceRoutes,
+  ...privacyRoutes,
+  ...itemRoutes,
+  ...mediaRoutes,
+  ...libraryRoutes,
+];

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Patient } from '../../domain/model/patient';
 import type { PatientInput } from '../../domain/schemas/patient';
 import { readConfig, type Environment } from '../config';
+import type { CatalogueFile } from '../library/catalogueFiles';
 import { createLog } from '../log';
 import { startServer, type RunningServer } from '../server';
 import type { Services } from '../services';
@@ -24,6 +25,7 @@ export class TestServer {
   constructor(
     readonly storage: TestStorage,
     private readonly env: Environment = {},
+    private readonly catalogue?: readonly CatalogueFile[],
   ) {}
 
   get url(): string {
@@ -40,6 +42,7 @@ export class TestServer {
       this.codes.set(address, code);
     };
     this.running = await startServer(config, {
+      catalogue: this.catalogue,
       clock: { now: () => new Date(Date.now() + this.clockOffsetMs) },
       log: createLog(line => this.logLines.push(line)),
       mailer: config.smtpUrl && config.mode === 'local' ? undefined : { sendSignInCode },
@@ -102,6 +105,10 @@ export class TestServer {
   }
 }
 
-export async function startTestServer(env?: Environment): Promise<TestServer> {
-  return new TestServer(await createStorage(), env).start();
+/** With the whole library, unless a smaller `catalogue` is given, which starts faster. */
+export async function startTestServer(
+  env?: Environment,
+  catalogue?: readonly CatalogueFile[],
+): Promise<TestServer> {
+  return new TestServer(await createStorage(), env, catalogue).start();
 }

@@ -1,0 +1,31 @@
+import { LIMITS } from '../../domain/limits';
+import { route } from '../http/route';
+import { requireOwnPatient } from '../patients/records';
+import { readItemHistory } from './itemOutcomes';
+import { readProgress } from './progress';
+import { syncPractice } from './sync';
+
+export const practiceRoutes = [
+  route({
+    method: 'POST',
+    path: '/sessions/sync',
+    access: 'patient',
+    bodyLimit: LIMITS.syncBodyBytes,
+    handle: ({ services, caller, body }) => syncPractice(services.db, caller.patientId, body),
+  }),
+  route({
+    method: 'GET',
+    path: '/progress',
+    access: 'patient',
+    handle: ({ services, caller }) => readProgress(services, caller.patientId),
+  }),
+  route({
+    method: 'GET',
+    path: '/patients/:id/item-history',
+    access: 'therapist',
+    async handle({ services: { db }, caller, params }) {
+      const { id } = await requireOwnPatient(db, caller.therapistId, params.id);
+      return { history: await readItemHistory(db, id) };
+    },
+  }),
+];
