@@ -1,0 +1,63 @@
+import { matchesOfInterest } from '../library/interestMatches';
+import type { ItemIndex } from '../library/itemIndex';
+import type { Item } from '../model/item';
+import { effortOf, ranksByArticulation } from './levelFit';
+import type { ProposalContext, Reason, ReasonSource } from './types';
+
+const MASTERED_RUN = 3;
+const MISSES_TO_RETURN = 2;
+
+/** Mastered: the last three scored. Missed: otherwise the last one, or two of the last five. */
+export function standingOf(item: Item, context: ProposalContext): 'missed' | 'mastered' | null {
+  const results = context.history?.[context.area]?.[item.id];
+  if (!results) {
+    return null;
+  }
+  if (results.length >= MASTERED_RUN && results.slice(-MASTERED_RUN).every(Boolean)) {
+    return 'mastered';
+  }
+  const misses = results.filter(scored => !scored).length;
+  return results[results.length - 1] === false || misses >= MISSES_TO_RETURN ? 'missed' : null;
+}
+
+export function sourceOf(item: Item, hasInterest: boolean, context: ProposalContext): ReasonSource {
+  if (standingOf(item, context) === 'missed') {
+    return 'missed';
+  }
+  if (item.patientId !== null) {
+    return 'own';
+  }
+  return hasInterest ? 'interest' : 'everyday';
+}
+
+function effortClass(effort: number): Reason['effort'] {
+  if (effort <= 6) {
+    return 'easy';
+  }
+  return effort <= 10 ? 'medium' : 'hard';
+}
+
+export function toReason(item: Item, interest: string | null, context: ProposalContext): Reason {
+  const isWord = item.type === 'word';
+  return {
+    source: sourceOf(item, interest !== null, context),
+    interest,
+    frequencyBand: item.frequencyBand,
+    syllables: isWord ? item.syllables : null,
+    effort: isWord && ranksByArticulation(context) ? effortClass(effortOf(item)) : null,
+  };
+}
+
+/** The patient's interests that an item serves, the most fitting first. */
+export function interestsServed(item: Item, context: ProposalContext, index: ItemIndex): string[] {
+  const looseness = (interest: string): number =>
+    matchesOfInterest(interest, index).get(item) ?? Infinity;
+  return context.patient.interests
+    .filter(interest => looseness(interest) < Infinity)
+    .sort((a, b) => looseness(a) - looseness(b));
+}
+
+/** The reason line of an item that is in a set already. */
+export function reasonFor(item: Item, context: ProposalContext, index: ItemIndex): Reason {
+  return toReason(item, interestsServed(item, context, index)[0] ?? null, context);
+}

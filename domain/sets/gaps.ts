@@ -1,0 +1,48 @@
+import {
+  chooseDistractors,
+  playableItems,
+  type SetOutline,
+} from '../distractors/chooseDistractors';
+import type { ItemIndex } from '../library/itemIndex';
+import type { Item } from '../model/item';
+
+export interface MediaGaps {
+  /** A synthetic voice speaks these. */
+  withoutRecording: Item[];
+  withoutVideo: Item[];
+}
+
+/** What a set lacks, to be shown before it is assigned. */
+export function mediaGaps(
+  set: Pick<SetOutline, 'patientId' | 'area' | 'itemIds'>,
+  index: ItemIndex,
+): MediaGaps {
+  const spoken = playableItems(set, index).filter(item => item.type !== 'text');
+  return {
+    withoutRecording: spoken.filter(item => item.audioKey === null),
+    withoutVideo: spoken.filter(item => item.videoKey === null),
+  };
+}
+
+export interface ChoiceReview {
+  distractors: Item[];
+  /** The only photo among drawings, which gives the answer away. */
+  isLonePhoto: boolean;
+  /** Fewer valid distractors exist than the set asks for. */
+  hasFewerChoices: boolean;
+}
+
+/** By item id, the distractors that the patient will get and what the therapist should know. */
+export function reviewChoices(set: SetOutline, index: ItemIndex): Map<string, ChoiceReview> {
+  const isPhoto = (item: Item | undefined): boolean => item?.pictureKind === 'photo';
+  return new Map(
+    [...chooseDistractors(set, index)].map(([itemId, distractors]) => [
+      itemId,
+      {
+        distractors,
+        isLonePhoto: isPhoto(index.byId.get(itemId)) && !distractors.some(isPhoto),
+        hasFewerChoices: distractors.length < set.distractors,
+      },
+    ]),
+  );
+}
