@@ -1,0 +1,67 @@
+import { LRUCache } from 'lru-cache';
+import { groupedBy } from '../../domain/library/derived';
+import { buildItemIndex, type ItemIndex } from '../../domain/library/itemIndex';
+import type { Item, ItemPage } from '../../domain/model/item';
+import { fingerprintOf } from '../library/catalogueFiles';
+import { currentLibrary } from '../library/currentLibrary';
+import type { Services } from '../services';
+import { withMedia } from './withMedia';
+
+const PAGE_SIZE = 500;
+
+// Keyed by all that an index is made from, so it is never stale. Reusing an index also reuses
+// the tables that the distractor rules derive from it.
+const indexes = new LRUCache<string, ItemIndex>({ max: 16, ttl: 60_000, ttlAutopurge: true });
+
+/**
+ * The library with this therapist's media on it, then their own items by id, those of all their
+ * patients included. Inside a transaction, pass `{ db: transaction }`.
+ */
+export async function itemIndexFor(
+  { db }: Pick<Services, 'db'>,
+  therapistId: string,
+): Promise<ItemIndex> {
+  const library = await currentLibrary(db);
+  const rows = await db
+    .selectFrom('ownItems')
+    .select('item')
+    .where('therapistId', '=', therapistId)
+    .execute();
+  const attachments = await db
+    .selectFrom('attachments')
+    .select(['itemId', 'field', 'key'])
+    .where('therapistId', '=', therapistId)
+    .orderBy('itemId')
+    .orderBy('field')
+    .execute();
+  if (rows.length === 0 && attachments.length === 0) {
+    return library.index;
+  }
+  const fingerprint = fingerprintOf([library.version, rows, attachments]);
+  const known = indexes.get(fingerprint);
+  if (known) {
+    return known;
+  }
+  const byItem = groupedBy(attachments, attachment => [attachment.itemId]);
+  const shared = library.index.items.map(item => {
+    const replacedMedia = byItem.get(item.id)?.map(attachment => attachment.field);
+    return replacedMedia ? { ...item, replacedMedia } : item;
+  });
+  const own = rows.map(row => JSON.parse(row.item) as Item).sort((a, b) => (a.id < b.id ? -1 : 1));
+  const index = buildItemIndex(withMedia([...shared, ...own], attachments));
+  indexes.set(fingerprint, index);
+  return index;
+}
+
+/** The cursor is the last id of the page before. It holds even if that item has been deleted. */
+export function pageOf({ items, byId }: ItemIndex, cursor: string | undefined): ItemPage {
+  let rest = items;
+  if (cursor) {
+    const last = byId.get(cursor);
+    rest = last
+      ? items.slice(items.indexOf(last) + 1)
+      : items.filter(item => item.ownerId !== null && item.id > cursor);
+  }
+  const page = rest.slice(0, PAGE_SIZE);
+  return { items: page, nextCursor: rest.length > PAGE_SIZE ? (page.at(-1)?.id ?? null) : null };
+}

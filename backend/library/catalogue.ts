@@ -1,0 +1,153 @@
+import { v5 as uuidV5 } from 'uuid';
+import type { Item, ItemType } from '../../domain/model/item';
+import { newItem, type ItemFacts } from '../items/newItem';
+import { recipeKey } from '../media/recipes';
+import { sceneOfDrawing } from '../media/scene';
+import {
+  CATALOGUE_FOLDER,
+  entriesIn,
+  readCatalogueFiles,
+  type CatalogueFile,
+  type Placed,
+} from './catalogueFiles';
+import {
+  phraseSchema,
+  sentenceSchema,
+  TEXT_LEVELS,
+  textSchema,
+  wordSchema,
+  type CatalogueEntry,
+  type PhraseEntry,
+  type SentenceEntry,
+  type TextEntry,
+  type WordEntry,
+} from './catalogueSchema';
+
+/** Never change it: every set and result refers to ids made from it. */
+const ID_NAMESPACE = '6f1c2a0e-8d5b-4c57-9a43-3b7e51d0c9a2';
+
+export interface LibraryEntry {
+  key: string;
+  item: Item;
+  /** The built-in picture. */
+  scene: string | null;
+  /** The file name of its photo in the BOSS collection. */
+  boss: string | null;
+}
+
+export function libraryId(type: ItemType, key: string): string {
+  return uuidV5(`${type}:${key}`, ID_NAMESPACE);
+}
+
+export function syllablesOf(split: string): string[] {
+  return split.split(/[-= ]/);
+}
+
+export function loadCatalogue(folder = CATALOGUE_FOLDER): Item[] {
+  return parseCatalogue(readCatalogueFiles(folder)).map(entry => entry.item);
+}
+
+export function parseCatalogue(files: readonly CatalogueFile[]): LibraryEntry[] {
+  return [
+    ...entriesIn(files, 'words', wordSchema).map(fromWord),
+    ...entriesIn(files, 'phrases', phraseSchema).map(fromPhrase),
+    ...entriesIn(files, 'sentences', sentenceSchema).map(fromSentence),
+    ...entriesIn(files, 'texts', textSchema).map(fromText),
+  ];
+}
+
+function idsOf(type: ItemType, keys: readonly string[] = []): string[] {
+  return keys.map(key => libraryId(type, key));
+}
+
+function toEntry(
+  { entry, group }: Placed<CatalogueEntry & { boss?: string }>,
+  facts: Omit<ItemFacts, 'id' | 'frequencyBand'>,
+): LibraryEntry {
+  const key = entry.key ?? facts.title ?? facts.text;
+  const scene = entry.scene ?? (entry.drawing ? sceneOfDrawing(entry.drawing) : null);
+  const item = newItem({
+    id: libraryId(facts.type, key),
+    subcategory: group,
+    tags: entry.interests ?? [],
+    frequencyBand: entry.band,
+    photoKey: scene === null ? null : recipeKey({ kind: 'picture', scene }),
+    pictureKind: scene === null ? null : 'drawing',
+    ...facts,
+  });
+  return { key, item, scene, boss: entry.boss ?? null };
+}
+
+function fromWord(placed: Placed<WordEntry>): LibraryEntry {
+  const { entry } = placed;
+  return toEntry(placed, {
+    type: 'word',
+    text: entry.word,
+    category: placed.category ?? placed.group,
+    syllables: syllablesOf(entry.split).length,
+    article: entry.article ?? null,
+    plural: entry.plural ?? false,
+    wordClass: entry.class ?? 'noun',
+    stress: entry.stress,
+    ipa: entry.ipa,
+    alternatives: entry.alternatives ?? [],
+    example: entry.example,
+    relations: {
+      broader: idsOf('word', entry.broader),
+      visible: idsOf('word', entry.visible),
+      lookalikes: idsOf('word', entry.lookalikes),
+      close: idsOf('word', entry.close),
+    },
+  });
+}
+
+function fromPhrase(placed: Placed<PhraseEntry>): LibraryEntry {
+  const { entry } = placed;
+  return toEntry(placed, {
+    type: 'phrase',
+    text: entry.text,
+    category: 'Alltagsphrasen',
+    situation: entry.situation,
+    vague: entry.vague ?? false,
+    alternatives: entry.alternatives ?? [],
+    relations: {
+      visible: idsOf('word', entry.shows),
+      lookalikes: idsOf('phrase', entry.lookalikes),
+    },
+  });
+}
+
+function fromSentence(placed: Placed<SentenceEntry>): LibraryEntry {
+  const { entry } = placed;
+  return toEntry(placed, {
+    type: 'sentence',
+    text: entry.text,
+    category: 'Sätze',
+    level: entry.level,
+    alternatives: entry.alternatives ?? [],
+    relations: {
+      visible: idsOf('word', entry.shows),
+      needs: idsOf('word', entry.needs),
+      lookalikes: idsOf('sentence', entry.lookalikes),
+      family: entry.family ?? null,
+    },
+  });
+}
+
+function fromText(placed: Placed<TextEntry>): LibraryEntry {
+  const { entry } = placed;
+  const itemId = libraryId('text', entry.key ?? entry.title);
+  return toEntry(placed, {
+    type: 'text',
+    text: entry.text,
+    title: entry.title,
+    category: 'Texte',
+    level: TEXT_LEVELS[entry.length],
+    questions: entry.questions.map(({ prompt, answer }) => ({
+      id: uuidV5(prompt, itemId),
+      itemId,
+      prompt,
+      answer,
+    })),
+  });
+}

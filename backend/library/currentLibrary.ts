@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import { buildItemIndex, type ItemIndex } from '../../domain/library/itemIndex';
+import type { Db } from '../db/database';
+import { withMedia } from '../items/withMedia';
+import { speechRecipesOf, type Recipe } from '../media/recipes';
+import type { LibraryEntry } from './catalogue';
+
+export interface Library {
+  version: string;
+  /** As in the catalogue, without imported media. */
+  entries: LibraryEntry[];
+  index: ItemIndex;
+  recipes: Map<string, Recipe>;
+  importedKeys: Set<string>;
+}
+
+// A version is never reused, so a change by another process or instance is always noticed.
+const libraries = new LRUCache<string, Library>({ max: 2 });
+
+export async function libraryVersion(db: Db): Promise<string> {
+  return (await db.selectFrom('library').select('version').executeTakeFirstOrThrow()).version;
+}
+
+/** Call it first in a transaction that changes the library: other such changes then wait. */
+export async function markLibraryChanged(db: Db): Promise<void> {
+  await db.updateTable('library').set({ version: randomUUID() }).execute();
+}
+
+function recipesOf({ item, scene }: LibraryEntry): [string, Recipe][] {
+  const speech = speechRecipesOf(item);
+  return scene && item.photoKey ? [[item.photoKey, { kind: 'picture', scene }], ...speech] : speech;
+}
+
+async function readLibrary(db: Db, version: string): Promise<Library> {
+  const rows = await db.selectFrom('libraryItems').selectAll().orderBy('position').execute();
+  const media = await db
+    .selectFrom('importedMedia')
+    .select(['itemId', 'field', 'key', 'hasArticle'])
+    .execute();
+  const entries = rows.map(row => {
+    const entry = JSON.parse(row.entry) as LibraryEntry;
+    entry.item.retired = row.retired === 1;
+    return entry;
+  });
+  const items = entries.map(entry => entry.item);
+  return {
+    version,
+    entries,
+    index: buildItemIndex(withMedia(items, media)),
+    recipes: new Map(entries.flatMap(recipesOf)),
+    importedKeys: new Set(media.map(medium => medium.key)),
+  };
+}
+
+export async function currentLibrary(db: Db): Promise<Library> {
+  const version = await libraryVersion(db);
+  const library = libraries.get(version) ?? (await readLibrary(db, version));
+  libraries.set(version, library);
+  return library;
+}

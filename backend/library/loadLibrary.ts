@@ -1,0 +1,26 @@
+import path from 'node:path';
+import type { Item } from '../../domain/model/item';
+import { withMedia } from '../items/withMedia';
+import { contentKey } from '../media/recipes';
+import { parseCatalogue } from './catalogue';
+import { CATALOGUE_FOLDER, readCatalogueFiles } from './catalogueFiles';
+import { matchFiles } from './matchFiles';
+import { filesIn } from './mediaFolder';
+
+/**
+ * The library as it would be after importing a folder, without a database or a data folder.
+ * The files are matched by name and not opened, so their keys cannot be fetched.
+ */
+export async function loadLibraryItems(mediaFolder?: string): Promise<Item[]> {
+  const entries = parseCatalogue(readCatalogueFiles(CATALOGUE_FOLDER));
+  const worstFirst = matchFiles(entries, mediaFolder ? await filesIn(mediaFolder) : []).reverse();
+  return withMedia(
+    entries.map(entry => entry.item),
+    worstFirst.map(({ file, item, field, hasArticle }) => ({
+      itemId: item.id,
+      field,
+      key: contentKey(file, path.extname(file).slice(1).toLowerCase()),
+      hasArticle,
+    })),
+  );
+}

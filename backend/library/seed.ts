@@ -1,0 +1,39 @@
+import { saveRows } from '../db/saveRows';
+import { admitWaitingItemsEverywhere } from '../items/waitingItems';
+import type { Services } from '../services';
+import { parseCatalogue } from './catalogue';
+import {
+  CATALOGUE_FOLDER,
+  fingerprintOf,
+  readCatalogueFiles,
+  type CatalogueFile,
+} from './catalogueFiles';
+import { markLibraryChanged } from './currentLibrary';
+
+/** Raise it when the same catalogue would give other items or media keys. */
+const EDITION = 1;
+
+/** Brings the database up to the catalogue. What has left the catalogue stays, marked as retired. */
+export async function seedLibrary(
+  services: Services,
+  files: readonly CatalogueFile[] = readCatalogueFiles(CATALOGUE_FOLDER),
+): Promise<void> {
+  const catalogueFingerprint = fingerprintOf([EDITION, files]);
+  const seeded = await services.db.selectFrom('library').selectAll().executeTakeFirstOrThrow();
+  if (seeded.catalogueFingerprint === catalogueFingerprint) {
+    return;
+  }
+  const rows = parseCatalogue(files).map((entry, position) => ({
+    id: entry.item.id,
+    position,
+    entry: JSON.stringify(entry),
+    retired: 0,
+  }));
+  await services.db.transaction().execute(async db => {
+    await markLibraryChanged(db);
+    await db.updateTable('library').set({ catalogueFingerprint }).execute();
+    await db.updateTable('libraryItems').set({ retired: 1 }).execute();
+    await saveRows(db, 'libraryItems', ['id'], rows);
+  });
+  await admitWaitingItemsEverywhere(services);
+}
