@@ -14,6 +14,17 @@ function passOn(signal) {
   children.forEach(child => child.kill(signal));
 }
 
+// npm signals only the shell between it and us, and Debian's shell dies without passing that on.
+if (process.env.npm_lifecycle_event) {
+  const shell = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid !== shell) {
+      clearInterval(watch);
+      process.kill(process.pid, 'SIGTERM');
+    }
+  }, 50).unref();
+}
+
 export const fromRoot = (...parts) => path.join(ROOT, ...parts);
 export const readJson = file => JSON.parse(readFileSync(file, 'utf8'));
 
