@@ -560,7 +560,7 @@ groups:
       band: 1
       interests: [Kochen, Garten]
       example: Die Auberginen lege ich auf den Grill.
-      scene: eggplant 33 38 58; eggplant 67 62 58
+      scene: eggplant 35 63 58; eggplant 65 37 58
       alternatives: [Aubergine]
       broader: [Gemüse]
       lookalikes: [Zucchini]

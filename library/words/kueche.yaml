@@ -413,7 +413,6 @@ groups:
       broader: [Feuer]
       visible: [Herd]
       lookalikes: [Grill]
-      close: [Kerze]
     - word: Salzstreuer
       article: der
       split: Salz-streu-er
@@ -643,7 +642,7 @@ groups:
       example: Wer räumt heute die Spülmaschine aus?
       alternatives: [Geschirrspüler]
       visible: [Geschirr, Tasse, Teller, Besteck]
-      close: [Waschmaschine, Kühlschrank]
+      close: [Kühlschrank]
     - word: Kaffeemaschine
       article: die
       split: Kaf-fee-ma-schi-ne

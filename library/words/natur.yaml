@@ -185,7 +185,7 @@ groups:
       alternatives: [Erdkugel, Weltkugel, Welt, Globus]
       broader: [Planet]
       visible: [Meer]
-      lookalikes: [Weltkarte, Landkarte, Globus]
+      lookalikes: [Weltkarte, Landkarte]
       close: [Mond, Sonne]
     - word: Planet
       article: der

@@ -1523,7 +1523,7 @@ groups:
       boss: doghouse
       alternatives: [Hütte]
       visible: [Knochen, Dach]
-      lookalikes: [Haus, Hütte]
+      lookalikes: [Haus]
       close: [Vogelhaus, Hundeleine]
     - word: Vogelhaus
       article: das
