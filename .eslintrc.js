@@ -28,7 +28,7 @@ module.exports = {
       },
     },
     { files: ['*.mts'], parser: '@typescript-eslint/parser', plugins: ['@typescript-eslint'] },
-    { files: ['*.mjs'], parserOptions: { sourceType: 'module' }, env: { node: true } },
+    { files: ['*.mjs'], parserOptions: { ecmaVersion: 2022, sourceType: 'module' }, env: { node: true } },
     { files: ['src/**', 'web/**', 'App.tsx'], rules: forbidImports('**/backend/**') },
     { files: ['backend/**'], rules: forbidImports('**/src/**', 'react', 'react-native') },
     {

@@ -78,3 +78,8 @@ export interface HardwareKeys {
 export interface Haptics {
   pulse(kind: 'right' | 'wrong'): void;
 }
+
+export interface LaunchLink {
+  /** The part from "#" on of the address that opened the app. */
+  fragment: string;
+}

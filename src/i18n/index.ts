@@ -7,6 +7,7 @@ import { itemEditor } from './de/itemEditor';
 import { patient } from './de/patient';
 import { progress, report } from './de/report';
 import { signIn } from './de/signIn';
+import { spoken } from './de/spoken';
 import { therapist } from './de/therapist';
 
 const translation = {
@@ -16,6 +17,7 @@ const translation = {
   itemTypes,
   failures,
   signIn,
+  spoken,
   patient,
   exercise,
   progress,

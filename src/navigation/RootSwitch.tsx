@@ -1,17 +1,17 @@
-import { lazy, Suspense, useEffect, type ReactElement } from 'react';
+import { Suspense, useEffect, type ReactElement } from 'react';
 import { Waiting } from '../components/common/Waiting';
 import { useObservable } from '../hooks/useObservable';
 import { SteadyTapsContext } from '../hooks/useTapGuard';
 import { FaultScreen } from '../screens/FaultScreen';
 import { restoreAccount } from '../services/account/account';
 import { accountState, type AccountState } from '../services/account/accountState';
+import { userKey } from '../services/account/signedInUser';
+import { lazyNamed } from './lazyNamed';
 import { PatientRoot } from './PatientRoot';
 import { SignInNavigator } from './SignInNavigator';
 
 // Patients never download the therapist's screens.
-const TherapistNavigator = lazy(async () => ({
-  default: (await import('./TherapistNavigator')).TherapistNavigator,
-}));
+const TherapistNavigator = lazyNamed(() => import('./TherapistNavigator'), 'TherapistNavigator');
 
 function screensFor(account: AccountState): ReactElement {
   switch (account.stage) {
@@ -25,7 +25,7 @@ function screensFor(account: AccountState): ReactElement {
       return account.user.role === 'therapist' ? (
         <TherapistNavigator user={account.user} />
       ) : (
-        <PatientRoot user={account.user} stage={account.stage} />
+        <PatientRoot key={userKey(account.user)} user={account.user} stage={account.stage} />
       );
   }
 }

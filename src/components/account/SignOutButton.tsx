@@ -8,8 +8,12 @@ import { Dialog } from '../common/Dialog';
 import { FailureNotice } from '../common/FailureNotice';
 import { Notice } from '../common/Notice';
 
+interface SignOutButtonProps {
+  label?: string;
+}
+
 /** Asks first, and names what has not been sent yet. */
-export function SignOutButton(): ReactElement {
+export function SignOutButton({ label }: SignOutButtonProps): ReactElement {
   const { t } = useTranslation();
   const user = currentUser();
   const unsent = useMutation({ mutationFn: () => countUnsent(user) });
@@ -17,7 +21,7 @@ export function SignOutButton(): ReactElement {
   return (
     <>
       <ActionButton
-        label={t('signIn.signOut.button')}
+        label={label ?? t('signIn.signOut.button')}
         icon="logout"
         tone="outline"
         onPress={() => unsent.mutate()}

@@ -19,7 +19,8 @@ import {
   type SignIn,
 } from './signedInUser';
 
-const SIGN_IN_SECRET = 'sign-in';
+// Apart, so that a therapist in one browser tab and a patient in another leave each other alone.
+const signInSecret = (lasting: boolean): string => (lasting ? 'sign-in' : 'tab-sign-in');
 const DEVICE_ID_SECRET = 'device-id';
 
 /** Stays the same across sign-ins, so that a redeem whose answer was lost can be repeated. */
@@ -40,9 +41,9 @@ async function reportingFaults(change: () => Promise<void>): Promise<void> {
 async function clearUser(user: SignedInUser, unsent: 'keep' | 'drop'): Promise<void> {
   await user.closeAndClear(unsent);
   // Another tab may have signed somebody else in since.
-  const stored = await readSecret<SignIn>(SIGN_IN_SECRET);
+  const stored = await readSecret<SignIn>(signInSecret(user.lasting));
   if (stored && userKey(stored) === userKey(user)) {
-    await inStorage(() => secrets.remove(SIGN_IN_SECRET));
+    await inStorage(() => secrets.remove(signInSecret(user.lasting)));
   }
   await forgetSharedSignIn(user);
 }
@@ -65,6 +66,7 @@ async function enter(signIn: SignIn): Promise<void> {
   const user: SignedInUser = await openUser(signIn, cause =>
     leave(user, cause === 'gone' ? 'drop' : 'keep', cause),
   );
+  queryClient.clear();
   await (signIn.lasting ? forgetSharedSignIn(user) : rememberSharedSignIn(user));
   if (signIn.role === 'therapist') {
     accountState.set({ stage: 'active', user });
@@ -77,7 +79,9 @@ async function enter(signIn: SignIn): Promise<void> {
 /** Takes up the sign-in that this device holds, if any. */
 export function restoreAccount(): Promise<void> {
   return reportingFaults(async () => {
-    const signIn = await readSecret<SignIn>(SIGN_IN_SECRET);
+    const signIn =
+      (await readSecret<SignIn>(signInSecret(false))) ??
+      (await readSecret<SignIn>(signInSecret(true)));
     for (const abandoned of await idleSharedSignIns()) {
       await clearUser(await openUser(abandoned, () => undefined), 'keep');
     }
@@ -103,7 +107,7 @@ export async function acceptSignIn(
   }
   await inStorage(() => secrets.remove(lockSecret(signIn)));
   await writeSecret(tokensSecret(signIn), { accessToken, refreshToken }, lasting);
-  await writeSecret(SIGN_IN_SECRET, signIn, lasting);
+  await writeSecret(signInSecret(lasting), signIn, lasting);
   await enter(signIn);
 }
 

@@ -1,8 +1,9 @@
 import { Platform } from 'react-native';
 import type { SignInAnswer } from '../../../domain/model/account';
+import { serverAddress as storedAddress } from '../../device/serverAddress';
 import { Failure } from '../failure';
 import { createOpenClient } from '../http/client';
-import { acceptSignIn, deviceId } from './account';
+import { acceptSignIn, deviceId, showWelcome } from './account';
 
 export async function requestEmailCode(serverAddress: string, email: string): Promise<void> {
   await createOpenClient(serverAddress).post('/auth/therapist/code', { email });
@@ -33,10 +34,12 @@ export async function redeemInvite(serverAddress: string, inviteCode: string): P
   await acceptSignIn(data, serverAddress, true);
 }
 
-/** Rejects unless one of our servers answers at the address. */
-export async function checkServer(serverAddress: string): Promise<void> {
-  const { data } = await createOpenClient(serverAddress).get<{ serverId?: string }>('/health');
+/** Keeps the address only if one of our servers answers there. */
+export async function chooseServer(address: string): Promise<void> {
+  const { data } = await createOpenClient(address).get<{ serverId?: string }>('/health');
   if (!data.serverId) {
     throw new Failure('unreachable');
   }
+  await storedAddress.write?.(address);
+  await showWelcome();
 }

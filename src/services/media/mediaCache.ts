@@ -13,7 +13,7 @@ export interface MediaCache {
   /** From the device only; null where it has not been downloaded. */
   find(key: string): Promise<string | null>;
   /** From the device, or else from the server; null where neither has it. */
-  load(key: string): Promise<string | null>;
+  load(key: string, path?: string): Promise<string | null>;
   /** Fetches a file from `path`, by default the key's own. Throws a `Failure`. */
   download(key: string, path?: string): Promise<void>;
   /** Stores a file that was made on the device. */
@@ -76,9 +76,9 @@ export function createMediaCache(
     keep,
     download,
     peek: key => uris.get(key),
-    load: async key =>
+    load: async (key, path) =>
       (await find(key)) ??
-      download(key).then(
+      download(key, path).then(
         () => find(key),
         () => null,
       ),

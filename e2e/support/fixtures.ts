@@ -1,0 +1,82 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import type { Invite, Patient } from '../../domain/model/patient';
+import { installClockSkip, openSignedIn } from './device';
+import { ServerProcess } from './serverProcess';
+import { TherapistApi } from './therapistApi';
+
+interface Fixtures {
+  /** A new browser profile. The test fails if it throws or calls another host. */
+  newDevice: (options?: BrowserContextOptions) => Promise<Page>;
+  /** A new therapist with no patients. */
+  therapist: TherapistApi;
+  /** Opens the app as `therapist`, on a device of their own. */
+  openAsTherapist: (path?: string, options?: BrowserContextOptions) => Promise<Page>;
+  /** Opens the app on a newly paired device of one of `therapist`'s patients. */
+  openAsPatient: (
+    patient: Patient,
+    path?: string,
+    options?: BrowserContextOptions,
+  ) => Promise<Page>;
+}
+
+export const test = base.extend<Fixtures, { server: ServerProcess }>({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern
+    async ({}, provide) => {
+      const server = await ServerProcess.launch();
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  newDevice: async ({ browser }, provide) => {
+    const contexts: BrowserContext[] = [];
+    const faults: string[] = [];
+    await provide(async options => {
+      const context = await browser.newContext({ serviceWorkers: 'block', ...options });
+      contexts.push(context);
+      await context.addInitScript(installClockSkip);
+      context.on('weberror', error => faults.push(String(error.error().stack)));
+      context.on('request', request => {
+        const { protocol, hostname } = new URL(request.url());
+        if (protocol.startsWith('http') && !['127.0.0.1', 'localhost'].includes(hostname)) {
+          faults.push(`Request to ${request.url()}`);
+        }
+      });
+      return context.newPage();
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    expect(faults).toEqual([]);
+  },
+
+  therapist: async ({ server }, provide) =>
+    provide(new TherapistApi(await server.signInTherapist())),
+
+  openAsTherapist: async ({ server, therapist, newDevice }, provide) =>
+    provide(async (path, options) => {
+      const page = await newDevice(options);
+      await openSignedIn(page, server, therapist.client.account, path);
+      return page;
+    }),
+
+  openAsPatient: async ({ server, therapist, newDevice }, provide) =>
+    provide(async (patient, path, options) => {
+      const invite: Invite = await therapist.client.ok(
+        'POST',
+        `/patients/${patient.id}/invite`,
+        {},
+      );
+      const page = await newDevice(options);
+      await openSignedIn(page, server, (await server.redeem(invite.inviteCode)).account, path);
+      return page;
+    }),
+});
+
+export { expect };

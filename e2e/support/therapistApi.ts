@@ -1,0 +1,61 @@
+import type { TestClient } from '../../backend/testing/client';
+import { itemLabel, type Item, type ItemPage } from '../../domain/model/item';
+import type { Patient } from '../../domain/model/patient';
+import type { PracticeSet } from '../../domain/model/practiceSet';
+import type { PatientInput } from '../../domain/schemas/patient';
+import type { PracticeSetInput } from '../../domain/schemas/practiceSet';
+
+/** A signed-in therapist, for setting a scene without the screens. */
+export class TherapistApi {
+  private items?: Item[];
+
+  constructor(readonly client: TestClient) {}
+
+  async library(): Promise<Item[]> {
+    if (!this.items) {
+      const items: Item[] = [];
+      for (let path: string | null = '/items'; path;) {
+        const page: ItemPage = await this.client.ok('GET', path);
+        items.push(...page.items);
+        path = page.nextCursor && `/items?cursor=${page.nextCursor}`;
+      }
+      this.items = items;
+    }
+    return this.items;
+  }
+
+  async item(label: string): Promise<Item> {
+    const found = (await this.library()).find(item => itemLabel(item) === label);
+    if (!found) {
+      throw new Error(`The library has no "${label}"`);
+    }
+    return found;
+  }
+
+  addPatient(fields: Partial<PatientInput> = {}): Promise<Patient> {
+    return this.client.ok('POST', '/patients', {
+      pseudonym: 'Herr K',
+      severity: 'severe',
+      ...fields,
+    });
+  }
+
+  /** Assigns a set of library items, given by their text or as items. */
+  async assign(
+    patient: Patient,
+    items: (string | Item)[],
+    fields: Partial<PracticeSetInput>,
+  ): Promise<PracticeSet> {
+    const itemIds: string[] = [];
+    for (const item of items) {
+      itemIds.push((typeof item === 'string' ? await this.item(item) : item).id);
+    }
+    return this.client.ok('POST', '/sets', {
+      name: 'Alltag',
+      patientId: patient.id,
+      status: 'assigned',
+      itemIds,
+      ...fields,
+    });
+  }
+}

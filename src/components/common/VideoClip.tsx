@@ -1,0 +1,50 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Video, { type VideoRef } from 'react-native-video';
+import { takeAudioFocus } from '../../services/audio/audioFocus';
+
+export interface VideoClipProps {
+  uri: string;
+  rate?: number;
+  /** Each rise plays the clip from its start; at 0 it only shows. */
+  playCount: number;
+  onEnd?: () => void;
+  onError?: () => void;
+}
+
+/** Fills its parent. */
+export function VideoClip({
+  uri,
+  rate = 1,
+  playCount,
+  onEnd,
+  onError,
+}: VideoClipProps): ReactElement {
+  const player = useRef<VideoRef>(null);
+  const [paused, setPaused] = useState(true);
+
+  useEffect(() => {
+    if (playCount > 0) {
+      takeAudioFocus(() => setPaused(true));
+      player.current?.seek(0);
+      setPaused(false);
+    }
+  }, [playCount, uri]);
+
+  return (
+    <Video
+      ref={player}
+      source={{ uri }}
+      rate={rate}
+      paused={paused}
+      resizeMode="contain"
+      ignoreSilentSwitch="ignore"
+      onEnd={() => {
+        setPaused(true);
+        onEnd?.();
+      }}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

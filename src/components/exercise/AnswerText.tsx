@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { usePageSize } from '../../hooks/usePageSize';
+import { typeSize } from '../../theme';
+import { AppText } from '../common/AppText';
+
+/** A bold letter's mean width, as a share of the font size. */
+const LETTER_WIDTH = 0.62;
+
+interface AnswerTextProps {
+  text: string;
+  color?: string;
+}
+
+/** The practised word or sentence, as large as fits on one line. */
+export function AnswerText({ text, color }: AnswerTextProps): ReactElement {
+  const { width } = usePageSize();
+  const fits = (size: number): boolean => text.length * size * LETTER_WIDTH < width - 32;
+  const variant = fits(typeSize.word) ? 'word' : fits(typeSize.title) ? 'title' : 'heading';
+  return (
+    <AppText variant={variant} color={color} centered>
+      {text}
+    </AppText>
+  );
+}

@@ -1,0 +1,44 @@
+import { useEffect, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import type { PatientSettings } from '../../../domain/model/patient';
+import { isFinal, type Session } from '../../../domain/model/session';
+import { useObservable } from '../../hooks/useObservable';
+import type { Runner } from '../../services/practice/runner';
+import { FailureNotice } from '../common/FailureNotice';
+import { PageSurface } from '../common/PageSurface';
+import { PauseView } from './PauseView';
+import { SessionSummary } from './SessionSummary';
+import { TrialView } from './TrialView';
+
+interface ExerciseProps {
+  runner: Runner;
+  patient: PatientSettings;
+  starsOf: (session: Session) => number;
+  leaveLabel: string;
+  onLeave: () => void;
+  onRepeat: () => void;
+}
+
+/** One round, from its first trial to the summary. */
+export function Exercise({ runner, patient, starsOf, ...summary }: ExerciseProps): ReactElement {
+  const run = useObservable(runner.run);
+  const saveFailure = useObservable(runner.saveFailure);
+  const { state } = run.session;
+
+  useEffect(() => {
+    const watch = AppState.addEventListener(
+      'change',
+      next => next !== 'active' && runner.dispatch({ type: 'paused' }),
+    );
+    return () => watch.remove();
+  }, [runner]);
+
+  return (
+    <PageSurface maxWidth={1200}>
+      <FailureNotice error={saveFailure} onRetry={runner.save} />
+      {state === 'running' && <TrialView runner={runner} run={run} patient={patient} />}
+      {state === 'paused' && <PauseView runner={runner} run={run} />}
+      {isFinal(state) && <SessionSummary run={run} stars={starsOf(run.session)} {...summary} />}
+    </PageSurface>
+  );
+}

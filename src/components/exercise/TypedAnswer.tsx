@@ -1,0 +1,125 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
+import { isLetter } from '../../../domain/exercise/answers';
+import { SHORT_ECHO_MS } from '../../../domain/exercise/tapGuard';
+import { LIMITS } from '../../../domain/limits';
+import { useTapGuard } from '../../hooks/useTapGuard';
+import { typeface, typeSize } from '../../theme';
+import { ActionButton } from '../common/ActionButton';
+import { Row } from '../common/Row';
+import { TextField } from '../common/TextField';
+import { LetterSlots, type Slot } from './LetterSlots';
+import type { TaskProps } from './taskProps';
+
+/** Not every keyboard has them. */
+const GERMAN_LETTERS = ['ä', 'ö', 'ü', 'ß'];
+
+/** The system keyboard must neither suggest nor correct the answer. */
+const NO_ASSISTANCE = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+  importantForAutofill: 'no',
+  // Many Android keyboards suggest words for every other type.
+  keyboardType: Platform.OS === 'android' ? 'visible-password' : 'default',
+} as const;
+
+function slotWords(pattern: (string | null)[]): Slot[][] {
+  const words: Slot[][] = [[]];
+  for (const letter of pattern) {
+    if (letter === ' ') {
+      words.push([]);
+    } else if (letter === null || isLetter(letter)) {
+      words[words.length - 1]?.push({ letter, kept: true });
+    }
+  }
+  return words;
+}
+
+export function TypedAnswer({
+  trial: { item, support },
+  step: { typed, kept, misses },
+  dispatch,
+}: TaskProps): ReactElement {
+  const { t } = useTranslation();
+  const isMeant = useTapGuard();
+  const input = useRef<TextInput>(null);
+  const cursor = useRef({ start: typed.length, end: typed.length });
+  const [placedCursor, setPlacedCursor] = useState<{ start: number; end: number }>();
+
+  function focusAt(position: number): void {
+    cursor.current = { start: position, end: position };
+    setPlacedCursor(cursor.current);
+    input.current?.focus();
+  }
+
+  useEffect(() => {
+    if (misses > 0) {
+      focusAt(kept?.cursor ?? 0);
+    }
+  }, [misses, kept]);
+
+  function insert(letter: string): void {
+    const { start, end } = cursor.current;
+    dispatch({ type: 'typed', text: typed.slice(0, start) + letter + typed.slice(end) });
+    focusAt(start + 1);
+  }
+
+  const blanks = [...item.text].map(character => (isLetter(character) ? null : character));
+  const pattern = kept?.pattern ?? (support.showsLetterCount ? blanks : null);
+  const label = kept
+    ? t('exercise.answerSoFar', { letters: kept.pattern.map(letter => letter ?? '_').join('') })
+    : t('exercise.letterCount', { count: blanks.filter(blank => blank === null).length });
+
+  return (
+    <>
+      {pattern && <LetterSlots words={slotWords(pattern)} label={label} />}
+      <TextField
+        {...NO_ASSISTANCE}
+        ref={input}
+        label={t('exercise.answer')}
+        hideLabel
+        autoFocus
+        value={typed}
+        maxLength={LIMITS.itemTextLength}
+        selection={placedCursor}
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onChangeText={text => {
+          setPlacedCursor(undefined);
+          dispatch({ type: 'typed', text });
+        }}
+        onSelectionChange={({ nativeEvent }) => {
+          cursor.current = nativeEvent.selection;
+          setPlacedCursor(undefined);
+        }}
+        onSubmitEditing={() => isMeant() && dispatch({ type: 'checked' })}
+        style={[styles.input, item.type === 'word' && styles.word]}
+      />
+      <Row style={styles.letters}>
+        {GERMAN_LETTERS.map(letter => (
+          <ActionButton
+            key={letter}
+            label={letter}
+            tone="outline"
+            echoMs={SHORT_ECHO_MS}
+            onPress={() => insert(letter)}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 72,
+    fontFamily: typeface.bold,
+    fontSize: typeSize.heading,
+    textAlign: 'center',
+  },
+  word: { fontSize: typeSize.title },
+  letters: { justifyContent: 'center' },
+});

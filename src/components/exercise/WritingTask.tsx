@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isOpen } from '../../../domain/exercise/step';
+import { tileLetter } from '../../../domain/exercise/tiles';
+import { usePageSize } from '../../hooks/usePageSize';
+import { palette, space } from '../../theme';
+import { AnswerText } from './AnswerText';
+import { CuePicture } from './CuePicture';
+import { Hints } from './Hints';
+import { ListenButtons } from './ListenButtons';
+import { stageStyles } from './stageStyles';
+import type { TaskProps } from './taskProps';
+import { TileBoard } from './TileBoard';
+import { TypedAnswer } from './TypedAnswer';
+
+export function WritingTask(task: TaskProps): ReactElement {
+  const { width, height, wide } = usePageSize();
+  const { trial, step, audio } = task;
+  const { item, support } = trial;
+  const sideBySide = wide && width > height;
+  return (
+    <View style={[styles.task, sideBySide && styles.sideBySide]}>
+      <CuePicture item={item} showsSituation={false} style={sideBySide && styles.pictureBeside} />
+      <View style={[styles.work, sideBySide && styles.workBeside]}>
+        {isOpen(step) ? (
+          <>
+            {support.playsFirst && <ListenButtons audio={audio} />}
+            {support.showsWordToCopy && (
+              <AnswerText text={[...item.text].map(tileLetter).join('')} />
+            )}
+            <Hints {...task} />
+            {trial.task === 'placeTiles' ? (
+              <TileBoard {...task} />
+            ) : (
+              <TypedAnswer key={trial.key} {...task} />
+            )}
+          </>
+        ) : (
+          <View style={[stageStyles.prompt, styles.solution]}>
+            <AnswerText
+              text={item.text}
+              color={step.phase === 'right' ? palette.right : palette.ink}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  task: { flexGrow: 1, gap: space.m },
+  sideBySide: { flexDirection: 'row' },
+  pictureBeside: { flexGrow: 2, flexBasis: 0 },
+  work: { justifyContent: 'center', gap: space.m },
+  workBeside: { flexGrow: 3, flexBasis: 0 },
+  solution: { minHeight: 140 },
+});

@@ -1,0 +1,94 @@
+import { useQuery } from '@tanstack/react-query';
+import { Suspense, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { mouthTrackKey, type MouthTrack } from '../../../../domain/model/mouth';
+import { lazyNamed } from '../../../navigation/lazyNamed';
+import { currentUser } from '../../../services/account/currentUser';
+import { space } from '../../../theme';
+import { ActionButton } from '../../common/ActionButton';
+import { AppText } from '../../common/AppText';
+import { Row } from '../../common/Row';
+import { ListenButtons } from '../ListenButtons';
+import { stageStyles } from '../stageStyles';
+import type { TaskProps } from '../taskProps';
+import { AnimatedMouth } from './AnimatedMouth';
+
+const VideoClip = lazyNamed(() => import('../../common/VideoClip'), 'VideoClip');
+
+async function loadTrack(key: string): Promise<MouthTrack | null> {
+  const { media } = currentUser();
+  const text = (await media.load(key)) && (await media.readText(key));
+  return text ? (JSON.parse(text) as MouthTrack) : null;
+}
+
+interface MouthPanelProps extends TaskProps {
+  /** Null where the item has no video, undefined while it loads. */
+  videoUri: string | null | undefined;
+}
+
+/** A filmed mouth where there is one, and otherwise the drawn one. */
+export function MouthPanel({ trial, audio, dispatch, videoUri }: MouthPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const [brokenUri, setBrokenUri] = useState<string>();
+  const trackKey = mouthTrackKey(trial.support.model.speechKey);
+  const isDrawn = videoUri === null;
+  const { data: track } = useQuery({
+    queryKey: ['mouthTrack', trackKey],
+    queryFn: () => loadTrack(trackKey),
+    enabled: isDrawn,
+    gcTime: 0,
+  });
+
+  return (
+    <View style={styles.panel}>
+      <View style={[stageStyles.panel, styles.screen]}>
+        <View style={[stageStyles.stretch, styles.mouth]}>
+          {isDrawn && (
+            <AnimatedMouth
+              track={track ?? null}
+              playback={audio.drawn}
+              label={t('exercise.drawnMouth')}
+            />
+          )}
+          {videoUri && videoUri !== brokenUri && (
+            <Suspense>
+              <VideoClip
+                uri={videoUri}
+                rate={audio.rate}
+                playCount={audio.videoPlays}
+                onEnd={() => dispatch({ type: 'touched' })}
+                onError={() => setBrokenUri(videoUri)}
+              />
+            </Suspense>
+          )}
+        </View>
+        <Row style={styles.caption}>
+          <AppText variant="muted">
+            {isDrawn
+              ? t('exercise.animation')
+              : videoUri && videoUri === brokenUri
+                ? t('exercise.noVideo')
+                : ''}
+          </AppText>
+        </Row>
+        {trial.task !== 'speak' && (
+          <ActionButton
+            label={t('common.close')}
+            icon="close"
+            tone="outline"
+            onPress={audio.closeMouth}
+          />
+        )}
+      </View>
+      <ListenButtons audio={audio} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, gap: space.s },
+  screen: { flexGrow: 1, padding: space.s },
+  mouth: { minHeight: 130 },
+  caption: { justifyContent: 'center' },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type View } from 'react-native';
+import { usePageSize } from '../../hooks/usePageSize';
+import { useSayAloud } from '../../hooks/useSayAloud';
+import type { SpokenKey } from '../../i18n/spokenTexts';
+import { corner, palette, space } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
+import { RoundBadge } from '../common/RoundBadge';
+import { flex } from '../common/Row';
+import { Tappable } from '../common/Tappable';
+
+export interface InstructionProps {
+  icon: IconName;
+  say: SpokenKey;
+  color?: string;
+  fill?: string;
+  ref?: Ref<View>;
+}
+
+/** An icon and one short sentence, which a tap reads aloud. */
+export function Instruction({
+  icon,
+  say,
+  color = palette.brand,
+  fill,
+  ref,
+}: InstructionProps): ReactElement {
+  const { t } = useTranslation();
+  const { wide } = usePageSize();
+  const sayAloud = useSayAloud();
+  const sentence = t(`spoken.${say}`);
+  return (
+    <Tappable
+      ref={ref}
+      onPress={() => sayAloud(sentence)}
+      style={[styles.row, { backgroundColor: fill }]}
+    >
+      <RoundBadge icon={icon} size={wide ? 52 : 44} fill={color} />
+      <AppText
+        aria-live="polite"
+        variant={wide ? 'heading' : 'bold'}
+        color={color}
+        style={flex.shrink}
+      >
+        {sentence}
+      </AppText>
+      <Icon name="volume-medium" size={28} color={palette.mutedInk} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    paddingHorizontal: space.xs,
+    borderRadius: corner.button,
+  },
+});

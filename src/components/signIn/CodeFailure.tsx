@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { failureCode } from '../../services/failure';
+import { FailureNotice } from '../common/FailureNotice';
+import { Notice } from '../common/Notice';
+
+interface CodeFailureProps {
+  kind: 'invite' | 'therapist';
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** A wrong or expired code gets its own message; anything else the retry button. */
+export function CodeFailure({ kind, error, onRetry }: CodeFailureProps): ReactElement {
+  const { t } = useTranslation();
+  const code = failureCode(error);
+  return code === 'invalid' || code === 'expired' ? (
+    <Notice tone="error" text={t(`signIn.${kind}.${code}`)} />
+  ) : (
+    <FailureNotice error={error} onRetry={onRetry} />
+  );
+}

@@ -1,0 +1,55 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { codeRequestSchema } from '../../../domain/schemas/account';
+import { requestEmailCode } from '../../services/account/signInCalls';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { FailureNotice } from '../common/FailureNotice';
+import { FormField } from '../common/FormField';
+
+interface EmailFormProps {
+  serverAddress: string;
+  email: string;
+  onSent: (email: string) => void;
+}
+
+export function EmailForm({ serverAddress, email, onSent }: EmailFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(codeRequestSchema),
+    defaultValues: { email },
+  });
+  const request = useMutation({
+    mutationFn: (address: string) => requestEmailCode(serverAddress, address),
+    onSuccess: (_, address) => onSent(address),
+  });
+  const submit = handleSubmit(values => request.isPending || request.mutate(values.email));
+  return (
+    <>
+      <AppText variant="muted">{t('signIn.therapist.intro')}</AppText>
+      <FormField
+        control={control}
+        name="email"
+        label={t('signIn.therapist.email')}
+        errorText={t('signIn.therapist.emailInvalid')}
+        icon="email-outline"
+        autoFocus
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={() => submit()}
+      />
+      <FailureNotice error={request.error} onRetry={submit} />
+      <ActionButton
+        label={t('signIn.therapist.send')}
+        icon="send"
+        busy={request.isPending}
+        onPress={submit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { currentUser } from '../services/account/currentUser';
+import { silence } from '../services/audio/audioFocus';
+import { interfaceSpeech } from '../services/audio/interfaceSpeech';
+import { takeSpeaker } from '../services/audio/speaker';
+
+function sayAloud(...sentences: string[]): void {
+  const speaker = takeSpeaker(currentUser().media);
+  void sentences.reduce(
+    (before, sentence) => before.then(() => speaker.say(interfaceSpeech(sentence))),
+    Promise.resolve<unknown>(null),
+  );
+}
+
+/** Reads interface sentences aloud, and stops when the component goes. */
+export function useSayAloud(): typeof sayAloud {
+  useEffect(() => silence, []);
+  return sayAloud;
+}

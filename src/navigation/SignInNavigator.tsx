@@ -1,0 +1,65 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
+import { serverAddress as storedAddress } from '../device/serverAddress';
+import { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
+import type { SignOutCause } from '../services/account/accountState';
+import { takeLinkedCode } from '../services/account/linkedCode';
+import { lazyNamed } from './lazyNamed';
+import { RoleNavigation, STACK_OPTIONS, suspendedScreen } from './RoleNavigation';
+import { SIGN_IN_PATHS, type SignInRoutes } from './routes';
+
+// A paired patient never needs the forms and their libraries.
+const InviteEntry = lazyNamed(() => import('../components/signIn/InviteEntry'), 'InviteEntry');
+const TherapistSignInScreen = lazyNamed(
+  () => import('../screens/signIn/TherapistSignInScreen'),
+  'TherapistSignInScreen',
+);
+const ServerAddressScreen = lazyNamed(
+  () => import('../screens/signIn/ServerAddressScreen'),
+  'ServerAddressScreen',
+);
+
+const Stack = createNativeStackNavigator<SignInRoutes>();
+
+interface SignInNavigatorProps {
+  serverAddress: string | null;
+  cause: SignOutCause | null;
+}
+
+export function SignInNavigator({ serverAddress, cause }: SignInNavigatorProps): ReactElement {
+  const [linkedCode, setLinkedCode] = useState(takeLinkedCode);
+  const [changingServer, setChangingServer] = useState(false);
+
+  if (serverAddress === null || changingServer) {
+    return <ServerAddressScreen current={serverAddress} onDone={() => setChangingServer(false)} />;
+  }
+  if (linkedCode) {
+    return (
+      <InviteEntry
+        serverAddress={serverAddress}
+        linkedCode={linkedCode}
+        onBack={() => setLinkedCode(null)}
+      />
+    );
+  }
+  const onChangeServer = storedAddress.write && ((): void => setChangingServer(true));
+  return (
+    <RoleNavigation firstScreen="Welcome" paths={SIGN_IN_PATHS}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={suspendedScreen}>
+        <Stack.Screen name="Welcome">
+          {screen => <WelcomeScreen {...screen} cause={cause} onChangeServer={onChangeServer} />}
+        </Stack.Screen>
+        <Stack.Screen name="InviteEntry">
+          {({ navigation }) => (
+            <InviteEntry serverAddress={serverAddress} onBack={navigation.goBack} />
+          )}
+        </Stack.Screen>
+        <Stack.Screen name="TherapistSignIn">
+          {({ navigation }) => (
+            <TherapistSignInScreen serverAddress={serverAddress} onBack={navigation.goBack} />
+          )}
+        </Stack.Screen>
+      </Stack.Navigator>
+    </RoleNavigation>
+  );
+}

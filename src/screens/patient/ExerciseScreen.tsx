@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { starsEarnedBy } from '../../../domain/progress/stars';
+import { FailureNotice } from '../../components/common/FailureNotice';
+import { PageFrame } from '../../components/common/PageFrame';
+import { Waiting } from '../../components/common/Waiting';
+import { Exercise } from '../../components/exercise/Exercise';
+import { SyncStatus } from '../../components/patient/SyncStatus';
+import { usePractice } from '../../hooks/usePractice';
+import { useRunner } from '../../hooks/useRunner';
+import type { PatientScreenProps } from '../../navigation/routes';
+
+export function ExerciseScreen({
+  navigation,
+  route,
+}: PatientScreenProps<'Exercise'>): ReactElement {
+  const { t } = useTranslation();
+  const { rounds, data } = usePractice();
+  const { runner, failure, repeatMistakes } = useRunner(rounds, route.params.setId);
+  const { patient } = data.get();
+
+  if (!runner || !patient) {
+    return (
+      <PageFrame title={t('common.appName')} onBack={navigation.goBack}>
+        {failure ? <FailureNotice error={failure} /> : <Waiting />}
+        <SyncStatus />
+      </PageFrame>
+    );
+  }
+  return (
+    <Exercise
+      key={runner.run.get().session.id}
+      runner={runner}
+      patient={patient}
+      starsOf={session =>
+        starsEarnedBy(
+          session,
+          data.get().sessions.filter(({ id }) => id !== session.id),
+        )
+      }
+      leaveLabel={t('exercise.summary.home')}
+      onLeave={navigation.popToTop}
+      onRepeat={repeatMistakes}
+    />
+  );
+}

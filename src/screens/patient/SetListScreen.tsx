@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isOpenSet } from '../../../domain/progress/openSets';
+import { PageFrame } from '../../components/common/PageFrame';
+import { Instruction } from '../../components/patient/Instruction';
+import { SetCard } from '../../components/patient/SetCard';
+import { usePracticeSnapshot } from '../../hooks/usePractice';
+import type { PatientScreenProps } from '../../navigation/routes';
+import { areaLook } from '../../theme';
+
+export function SetListScreen({ navigation, route }: PatientScreenProps<'SetList'>): ReactElement {
+  const { t } = useTranslation();
+  const { area } = route.params;
+  const { sets, sessions } = usePracticeSnapshot();
+  const listed = sets
+    .filter(set => set.area === area)
+    .sort((a, b) => Number(isOpenSet(b, sessions)) - Number(isOpenSet(a, sessions)));
+  return (
+    <PageFrame title={t(`areas.${area}`)} onBack={navigation.goBack}>
+      <Instruction {...areaLook[area]} say={listed.length > 0 ? 'chooseSet' : 'noSetsHere'} />
+      {listed.map(set => (
+        <SetCard
+          key={set.id}
+          set={set}
+          sessions={sessions}
+          onPress={() => navigation.navigate('Exercise', { setId: set.id })}
+        />
+      ))}
+    </PageFrame>
+  );
+}

@@ -1,0 +1,79 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/common/ActionButton';
+import { FailureNotice } from '../../components/common/FailureNotice';
+import { Notice } from '../../components/common/Notice';
+import { Instruction } from '../../components/patient/Instruction';
+import { PinPad } from '../../components/signIn/PinPad';
+import { SignInFrame } from '../../components/signIn/SignInFrame';
+import { unlock } from '../../device/unlock';
+import { lazyNamed } from '../../navigation/lazyNamed';
+import { unlockAccount } from '../../services/account/account';
+import { checkPin, readAppLock } from '../../services/account/appLock';
+import { takeLinkedCode } from '../../services/account/linkedCode';
+import type { SignedInUser } from '../../services/account/signedInUser';
+
+const InviteEntry = lazyNamed(() => import('../../components/signIn/InviteEntry'), 'InviteEntry');
+
+interface UnlockScreenProps {
+  user: SignedInUser;
+}
+
+export function UnlockScreen({ user }: UnlockScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const [linkedCode] = useState(takeLinkedCode);
+  const [enteringCode, setEnteringCode] = useState(linkedCode !== null);
+  const { data: lock } = useQuery({
+    queryKey: ['appLock'],
+    queryFn: () => readAppLock(user),
+    gcTime: 0,
+  });
+  const pinCheck = useMutation({
+    mutationFn: (pin: string) => checkPin(user, pin),
+    onSuccess: verdict => verdict === 'right' && unlockAccount(user),
+  });
+
+  async function askDevice(): Promise<void> {
+    if (await unlock.confirm(t('spoken.unlock'))) {
+      unlockAccount(user);
+    }
+  }
+
+  if (enteringCode) {
+    return (
+      <InviteEntry
+        serverAddress={user.serverAddress}
+        linkedCode={linkedCode}
+        onBack={() => setEnteringCode(false)}
+      />
+    );
+  }
+  const asksDevice = lock?.kind === 'device';
+  const verdict = pinCheck.data;
+  return (
+    <SignInFrame icon="lock" title={t('common.appName')}>
+      <Instruction
+        icon={asksDevice ? 'fingerprint' : 'dialpad'}
+        say={asksDevice ? 'unlock' : 'enterPin'}
+      />
+      {asksDevice ? (
+        <ActionButton
+          label={t('signIn.lock.unlock')}
+          icon="lock-open-variant"
+          onPress={askDevice}
+        />
+      ) : (
+        <PinPad onComplete={pinCheck.mutate} />
+      )}
+      {verdict && verdict !== 'right' && <Notice tone="error" text={t(`signIn.lock.${verdict}`)} />}
+      <FailureNotice error={pinCheck.error} />
+      <ActionButton
+        label={t(asksDevice ? 'signIn.lock.newCode' : 'signIn.lock.forgotten')}
+        icon="help-circle-outline"
+        tone="plain"
+        onPress={() => setEnteringCode(true)}
+      />
+    </SignInFrame>
+  );
+}

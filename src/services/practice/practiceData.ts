@@ -1,0 +1,87 @@
+import type { PatientSettings } from '../../../domain/model/patient';
+import type { SetFeed } from '../../../domain/model/practiceSet';
+import { isFinal, type ProgressHistory, type SessionDigest } from '../../../domain/model/session';
+import { mergeSessions } from '../../../domain/progress/openSets';
+import type { SignedInUser } from '../account/signedInUser';
+import { Failure } from '../failure';
+import { createObservable, type Readable } from '../observable';
+import { unsentSessionIds } from './outbox';
+import { readPractice, writeFeed, writeHistory, type StoredPractice } from './storedPractice';
+
+export interface PracticeSnapshot extends StoredPractice {
+  /** The sessions of all the patient's devices, sent or not. */
+  sessions: SessionDigest[];
+}
+
+/** The patient's sets and history: read from the device once, then kept up to date from the server. */
+export interface PracticeData extends Readable<PracticeSnapshot> {
+  pullSets(): Promise<void>;
+  pullHistory(): Promise<void>;
+  noteSession(session: SessionDigest): void;
+  noteSettings(patient: PatientSettings): void;
+}
+
+function isSame(a: unknown, b: unknown): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}
+
+function snapshotOf(stored: StoredPractice): PracticeSnapshot {
+  return {
+    ...stored,
+    sets: [...stored.sets].sort((a, b) => (a.updatedAt + a.id < b.updatedAt + b.id ? -1 : 1)),
+    sessions: mergeSessions(stored.history.sessions, stored.ownSessions),
+  };
+}
+
+export async function openPracticeData({ store, client }: SignedInUser): Promise<PracticeData> {
+  const snapshot = createObservable(snapshotOf(await readPractice(store)));
+  const change = (changes: Partial<StoredPractice>): void =>
+    snapshot.set(snapshotOf({ ...snapshot.get(), ...changes }));
+
+  async function fetchJson<T extends object>(path: string, params?: object): Promise<T> {
+    const { data } = await client.get<T | string>(path, { params });
+    // A hotspot's portal answers 200 with a page of its own.
+    if (typeof data === 'string') {
+      throw new Failure('unreachable');
+    }
+    return data;
+  }
+
+  return {
+    get: snapshot.get,
+    subscribe: snapshot.subscribe,
+    noteSession: session =>
+      change({ ownSessions: mergeSessions(snapshot.get().ownSessions, [session]) }),
+    noteSettings: patient => change({ patient }),
+
+    pullSets: async () => {
+      const { cursor, patient, sets } = snapshot.get();
+      const feed = await fetchJson<SetFeed>('/sets', { since: cursor });
+      if (feed.cursor === cursor && isSame(feed.patient, patient)) {
+        return;
+      }
+      await writeFeed(store, feed);
+      const replaced = new Set([...feed.removedSetIds, ...feed.sets.map(({ id }) => id)]);
+      change({
+        cursor: feed.cursor,
+        patient: feed.patient,
+        sets: [...sets.filter(({ id }) => !replaced.has(id)), ...feed.sets],
+      });
+    },
+
+    pullHistory: async () => {
+      const ended = snapshot.get().ownSessions.filter(({ state }) => isFinal(state));
+      const unsent = await unsentSessionIds(store);
+      // Ended and sent before the request, these are all part of its answer.
+      const coveredIds = ended.map(({ id }) => id).filter(id => !unsent.has(id));
+      const history = await fetchJson<ProgressHistory>('/progress');
+      if (coveredIds.length > 0 || !isSame(history, snapshot.get().history)) {
+        await writeHistory(store, history, coveredIds);
+        change({
+          history,
+          ownSessions: snapshot.get().ownSessions.filter(({ id }) => !coveredIds.includes(id)),
+        });
+      }
+    },
+  };
+}
