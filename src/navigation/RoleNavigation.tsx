@@ -26,11 +26,11 @@ export function suspendedScreen({ children }: { children: ReactNode }): ReactEle
   return <Suspense fallback={<Waiting />}>{children}</Suspense>;
 }
 
-type PathConfig = NonNullable<LinkingOptions<ParamListBase>['config']>;
+type Paths = Record<string, string | { screens: Record<string, string> }>;
 
 interface RoleNavigationProps {
   firstScreen: string;
-  paths: PathConfig['screens'];
+  paths: Paths;
   children: ReactNode;
 }
 
@@ -41,13 +41,10 @@ export function RoleNavigation({
   children,
 }: RoleNavigationProps): ReactElement {
   const { t } = useTranslation();
-  const linking = useMemo(
-    () => ({
-      prefixes: [],
-      config: { path: 'app', initialRouteName: firstScreen, screens: paths },
-    }),
-    [firstScreen, paths],
-  );
+  const linking = useMemo(() => {
+    const config = { path: 'app', initialRouteName: firstScreen, screens: paths };
+    return { prefixes: [], config } as LinkingOptions<ParamListBase>;
+  }, [firstScreen, paths]);
   return (
     <NavigationContainer
       theme={THEME}

@@ -10,7 +10,7 @@ import type { Round } from './storedPractice';
 export async function loadPictures(set: PlayableSet, media: MediaCache): Promise<void> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   await Promise.race([
-    Promise.all(pictureKeysOf(set).map(media.load)),
+    Promise.all(pictureKeysOf(set).map(key => media.load(key))),
     new Promise<void>(resolve => (timer = setTimeout(resolve, 3 * REQUEST_TIMEOUT_MS))),
   ]);
   clearTimeout(timer);
