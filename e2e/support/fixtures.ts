@@ -5,8 +5,9 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import type { Invite, Patient } from '../../domain/model/patient';
+import type { Patient } from '../../domain/model/patient';
 import { installClockSkip, openSignedIn } from './device';
+import { installSoundLog } from './exercise';
 import { ServerProcess } from './serverProcess';
 import { TherapistApi } from './therapistApi';
 
@@ -43,6 +44,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
       const context = await browser.newContext({ serviceWorkers: 'block', ...options });
       contexts.push(context);
       await context.addInitScript(installClockSkip);
+      await context.addInitScript(installSoundLog);
       context.on('weberror', error => faults.push(String(error.error().stack)));
       context.on('request', request => {
         const { protocol, hostname } = new URL(request.url());
@@ -68,13 +70,13 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
 
   openAsPatient: async ({ server, therapist, newDevice }, provide) =>
     provide(async (patient, path, options) => {
-      const invite: Invite = await therapist.client.ok(
-        'POST',
-        `/patients/${patient.id}/invite`,
-        {},
-      );
       const page = await newDevice(options);
-      await openSignedIn(page, server, (await server.redeem(invite.inviteCode)).account, path);
+      await openSignedIn(
+        page,
+        server,
+        (await server.redeem(await therapist.invite(patient))).account,
+        path,
+      );
       return page;
     }),
 });

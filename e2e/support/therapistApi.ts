@@ -40,6 +40,10 @@ export class TherapistApi {
     });
   }
 
+  async invite(patient: Patient): Promise<string> {
+    return (await this.client.ok('POST', `/patients/${patient.id}/invite`, {})).inviteCode;
+  }
+
   /** Assigns a set of library items, given by their text or as items. */
   async assign(
     patient: Patient,
