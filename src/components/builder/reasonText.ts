@@ -1,0 +1,19 @@
+import type { Reason } from '../../../domain/proposals/types';
+import { i18next } from '../../i18n';
+import type { builder } from '../../i18n/de/builder';
+
+export function frequencyText(band: number): string {
+  return i18next.t(`builder.frequency.${band as keyof typeof builder.frequency}`);
+}
+
+/** Why an item is proposed, as in "Garten · häufig · 2 Silben". */
+export function reasonText({ source, interest, frequencyBand, syllables, effort }: Reason): string {
+  return [
+    source !== 'interest' && i18next.t(`builder.reason.${source}`),
+    interest,
+    effort ? i18next.t(`builder.reason.effort.${effort}`) : frequencyText(frequencyBand),
+    syllables !== null && i18next.t('common.syllables', { count: syllables }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
