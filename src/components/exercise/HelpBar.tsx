@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.button,
     backgroundColor: palette.tint,
   },
-  leading: { flex: 1.45, backgroundColor: areaLook.speaking.color },
+  leading: { flex: 1.3, backgroundColor: areaLook.speaking.color },
 });

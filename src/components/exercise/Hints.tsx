@@ -63,6 +63,7 @@ export function Hints({ trial: { item, support }, step, audio }: TaskProps): Rea
 const styles = StyleSheet.create({
   hints: { justifyContent: 'center', flexShrink: 1 },
   hint: {
+    alignContent: 'center',
     justifyContent: 'center',
     minHeight: 64,
     paddingHorizontal: space.l,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { isOpen } from '../../../domain/exercise/step';
 import { useKeys } from '../../hooks/useKeys';
 import { usePageSize } from '../../hooks/usePageSize';
 import { palette, space, typeSize } from '../../theme';
@@ -63,7 +64,9 @@ export function TextQuestion({ trial, step, dispatch }: TaskProps): ReactElement
             style={styles.answer}
           >
             <Row style={styles.answerContent}>
-              <Icon name={icon} size={34} color={palette.mutedInk} />
+              {isOpen(step) && !step.wrongChoices.includes(choice) && (
+                <Icon name={icon} size={34} color={palette.mutedInk} />
+              )}
               <AppText variant="title">{t(label)}</AppText>
             </Row>
           </ChoiceCard>

@@ -86,7 +86,7 @@ export function TypedAnswer({
         maxLength={LIMITS.itemTextLength}
         selection={placedCursor}
         enterKeyHint="done"
-        submitBehavior="submit"
+        blurOnSubmit={false}
         onChangeText={text => {
           setPlacedCursor(undefined);
           dispatch({ type: 'typed', text });

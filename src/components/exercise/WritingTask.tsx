@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   pictureBeside: { flexGrow: 2, flexBasis: 0 },
   work: { justifyContent: 'center', gap: space.m },
-  workBeside: { flexGrow: 3, flexBasis: 0 },
+  workBeside: { flexGrow: 3, flexShrink: 1, flexBasis: 0, minWidth: 0 },
   solution: { minHeight: 140 },
 });

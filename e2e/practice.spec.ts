@@ -1,0 +1,275 @@
+import { sampleRecording } from '../backend/media/testing/sampleFiles';
+import type { Item, ItemType } from '../domain/model/item';
+import { AREAS, LEVELS } from '../domain/model/practiceSet';
+import { areaTile, button, SIZES, skipTime, tap } from './support/device';
+import {
+  answerRight,
+  layTiles,
+  listen,
+  picture,
+  pictures,
+  storedPractice,
+  wrongPicture,
+} from './support/exercise';
+import { expect, test } from './support/fixtures';
+
+const MINUTE = 60_000;
+
+test('acceptance 4', async ({ therapist, openAsPatient }) => {
+  const patient = await therapist.addPatient({ severity: 'severe' });
+  await therapist.assign(patient, ['Apfel', 'Hund'], { area: 'understanding' });
+  const page = await openAsPatient(patient);
+  await tap(areaTile(page, 'Verstehen'));
+  await tap(button(page, /Alltag/));
+  await expect(pictures(page)).toHaveCount(2);
+});
+
+test('acceptance 5', async ({ server, therapist, openAsPatient }) => {
+  const patient = await therapist.addPatient();
+  await therapist.assign(patient, ['Apfel'], { area: 'understanding' });
+  const page = await openAsPatient(patient);
+  await tap(button(page, /Üben starten/));
+  await listen(page);
+  await tap(wrongPicture(page, 'Apfel'));
+  await expect(button(page, /, falsch$/)).toBeDisabled();
+  await tap(picture(page, 'Apfel'));
+  await expect(button(page, 'Bild: Apfel, richtig')).toBeVisible();
+  await tap(button(page, 'Weiter'));
+  await expect(page.getByText('1 von 1 richtig')).toBeVisible();
+
+  const api = await server.redeem(await therapist.invite(patient));
+  await expect
+    .poll(async () => (await storedPractice(api)).attempts)
+    .toMatchObject([{ correct: true, tries: 2 }]);
+});
+
+test('acceptance 6', async ({ server, therapist, openAsPatient }) => {
+  const patient = await therapist.addPatient({ severity: 'moderate' });
+  const { key } = (
+    await therapist.client.upload(
+      sampleRecording(
+        'mp4',
+        '-f lavfi -i testsrc=duration=2:size=320x240 -f lavfi -i sine=duration=2',
+      ),
+      'mund.mp4',
+    )
+  ).body;
+  await therapist.client.ok('PATCH', `/items/${(await therapist.item('Apfel')).id}/media`, {
+    videoKey: key,
+  });
+  await therapist.assign(patient, ['Apfel'], { area: 'speaking' });
+  const page = await openAsPatient(patient);
+  await tap(button(page, /Üben starten/));
+  await tap(button(page, 'Mund'));
+  const video = (field: 'currentTime' | 'playbackRate') =>
+    page.locator('video').evaluate((element: HTMLVideoElement, name) => element[name], field);
+  await expect.poll(() => video('currentTime')).toBeGreaterThan(0.2);
+  await expect(page.getByText('Animation')).toBeHidden();
+  await tap(button(page, 'Langsam'));
+  await expect.poll(() => video('playbackRate')).toBeLessThan(1);
+  await tap(button(page, 'Lösung zeigen'));
+  await tap(button(page, 'Richtig'));
+  await tap(button(page, 'Weiter'));
+
+  const api = await server.redeem(await therapist.invite(patient));
+  await expect
+    .poll(async () => (await storedPractice(api)).attempts)
+    .toMatchObject([{ helpsUsed: ['video'] }]);
+});
+
+test('acceptance 7', async ({ therapist, openAsPatient }) => {
+  const patient = await therapist.addPatient();
+  await therapist.assign(patient, ['Apfel'], { area: 'reading' });
+  const page = await openAsPatient(patient);
+  await expect(page.getByRole('img', { name: 'Heute: 0 Sterne' })).toBeVisible();
+
+  const start = new Date().setUTCHours(9, 0, 0, 0) - 24 * 60 * MINUTE;
+  await page.clock.setFixedTime(start);
+  await page.reload();
+  await button(page, /Üben starten/).click();
+  await picture(page, 'Apfel').waitFor();
+  for (let halfMinutes = 1; halfMinutes <= 42; halfMinutes++) {
+    await page.clock.setFixedTime(start + (halfMinutes * MINUTE) / 2);
+    await (halfMinutes < 42 ? button(page, 'Silben') : button(page, 'Ende')).click();
+  }
+  await expect(page.getByText('21 Minuten')).toBeVisible();
+  await expect(page.getByText('2 Sterne')).toBeVisible();
+  await page.clock.setFixedTime(start + 22 * MINUTE);
+  await button(page, 'Startseite').click();
+  await expect(page.getByRole('img', { name: 'Heute: 2 Sterne' })).toBeVisible();
+  await expect
+    .poll(async () => (await therapist.client.ok('GET', `/reports/${patient.id}`)).stars)
+    .toMatchObject([{ stars: 2, carrySeconds: 60 }]);
+});
+
+test('acceptance 10', async ({ therapist, openAsPatient }) => {
+  const patient = await therapist.addPatient();
+  await therapist.assign(patient, ['Haus'], { area: 'writing', difficulty: 2 });
+  const page = await openAsPatient(patient);
+  await tap(button(page, /Üben starten/));
+  const tiles = button(page, /^Buchstabe .$/);
+  await expect(tiles).toHaveCount(6);
+  const letters = await tiles.allTextContents();
+  expect(letters.filter(letter => 'HAUS'.includes(letter)).sort()).toEqual(['A', 'H', 'S', 'U']);
+});
+
+for (const area of AREAS) {
+  test(`${area} plays at every level with each item type`, async ({ therapist, openAsPatient }) => {
+    const patient = await therapist.addPatient({ severity: 'moderate' });
+    const library = await therapist.library();
+    const shortest = (type: ItemType): Item =>
+      library
+        .filter(item => item.type === type && !item.vague)
+        .sort((a, b) => a.text.length - b.text.length)[0];
+    const items = [
+      await therapist.item('Haus'),
+      shortest('phrase'),
+      shortest('sentence'),
+      ...(area === 'reading' ? [shortest('text')] : []),
+    ];
+    const total = items.reduce((sum, item) => sum + Math.max(1, item.questions.length), 0);
+    const sets = [];
+    for (const difficulty of LEVELS) {
+      sets.push(
+        await therapist.assign(patient, items, { area, difficulty, name: `Stufe ${difficulty}` }),
+      );
+    }
+    const page = await openAsPatient(patient, '/', {
+      viewport: SIZES.phone,
+      reducedMotion: 'reduce',
+    });
+    for (const set of sets) {
+      await tap(button(page, new RegExp(`Üben starten.*${set.name}`)));
+      for (const item of items) {
+        await answerRight(page, set, item);
+      }
+      await expect(page.getByText(`${total} von ${total} richtig`)).toBeVisible();
+      await tap(button(page, 'Startseite'));
+    }
+    await expect(button(page, /, [1-9] offene/)).toHaveCount(0);
+  });
+}
+
+test('writing keeps the right letters, then shows the word; the mistake can be repeated', async ({
+  therapist,
+  openAsPatient,
+}) => {
+  const patient = await therapist.addPatient();
+  await therapist.assign(patient, ['Haus', 'Hund'], { area: 'writing', difficulty: 2 });
+  const page = await openAsPatient(patient);
+  await tap(button(page, /Üben starten/));
+  await layTiles(page, 'Huas');
+  await tap(button(page, 'Prüfen'));
+  await expect(page.getByRole('img', { name: 'Ihre Antwort: H__S' })).toBeVisible();
+  await layTiles(page, 'ua');
+  await tap(button(page, 'Prüfen'));
+  await expect(button(page, 'Das ist die Lösung.')).toBeVisible();
+  await expect(page.getByText('Haus', { exact: true })).toBeVisible();
+  await tap(button(page, 'Weiter'));
+  await layTiles(page, 'Hund');
+  await tap(button(page, 'Prüfen'));
+  await tap(button(page, 'Weiter'));
+  await expect(page.getByText('1 von 2 richtig')).toBeVisible();
+  await tap(button(page, 'Fehler wiederholen'));
+  await expect(page.getByRole('heading', { name: /Aufgabe 1 von 1/ })).toBeVisible();
+  await expect(button(page, 'Buchstabe S')).toBeVisible();
+});
+
+test('a killed app goes on in mid-item, and a long pause abandons the session', async ({
+  server,
+  therapist,
+  openAsPatient,
+}) => {
+  const patient = await therapist.addPatient({ severity: 'moderate' });
+  const set = await therapist.assign(patient, ['Apfel', 'Hund', 'Haus'], { area: 'reading' });
+  const page = await openAsPatient(patient);
+  await tap(button(page, /Üben starten/));
+  await answerRight(page, set, await therapist.item('Apfel'));
+  await tap(wrongPicture(page, 'Hund'));
+  await expect(button(page, 'Noch ein Versuch.')).toBeVisible();
+
+  await page.goto(server.url);
+  await tap(button(page, /Weiter üben/));
+  await expect(button(page, /, falsch$/)).toBeVisible();
+  await tap(picture(page, 'Hund'));
+  await tap(button(page, 'Weiter'));
+  await tap(button(page, 'Pause'));
+  await skipTime(page, 31 * MINUTE);
+  await tap(button(page, 'Weiter üben'));
+  await expect(page.getByText('2 von 2 richtig')).toBeVisible();
+
+  const api = await server.redeem(await therapist.invite(patient));
+  await expect
+    .poll(() => storedPractice(api))
+    .toMatchObject({ sessions: [{ state: 'abandoned' }], attempts: [{ tries: 1 }, { tries: 2 }] });
+  await tap(button(page, 'Startseite'));
+  await tap(button(page, /Weiter üben/));
+  await expect(picture(page, 'Haus')).toBeVisible();
+});
+
+test('a long set offers a rest after ten items, and plays by keyboard alone', async ({
+  therapist,
+  openAsPatient,
+}) => {
+  const patient = await therapist.addPatient();
+  const words = (await therapist.library())
+    .filter(item => item.type === 'word' && item.photoKey)
+    .slice(0, 11);
+  await therapist.assign(patient, words, { area: 'reading' });
+  const page = await openAsPatient(patient, '/', { viewport: SIZES.pc });
+  const press = async (key: string) => {
+    await skipTime(page, 700);
+    await page.keyboard.press(key);
+  };
+  const start = button(page, /Üben starten/);
+  await start.waitFor();
+  for (let tabs = 0; tabs < 3; tabs++) {
+    await page.keyboard.press('Tab');
+  }
+  await expect(start).toBeFocused();
+  await press('Enter');
+  for (const { text } of words.slice(0, 10)) {
+    await picture(page, text).waitFor();
+    const labels = await pictures(page).evaluateAll(cards => cards.map(card => card.ariaLabel));
+    await press(String(labels.indexOf(`Bild: ${text}`) + 1));
+    await expect(button(page, 'Weiter')).toBeFocused();
+    await press('Enter');
+  }
+  await expect(page.getByText('Möchten Sie kurz ausruhen?')).toBeVisible();
+  await press('Enter');
+  await expect(picture(page, words[10].text)).toBeVisible();
+});
+
+test('helps are recorded, and the left setting keeps everything on the left', async ({
+  server,
+  therapist,
+  openAsPatient,
+}) => {
+  const patient = await therapist.addPatient({ layoutSide: 'left', apraxia: true });
+  await therapist.assign(patient, ['Schmetterling'], { area: 'speaking', difficulty: 3 });
+  const page = await openAsPatient(patient);
+  await tap(button(page, /Üben starten/));
+  for (const help of ['Anfang', 'Silben', 'Hören', 'Mund']) {
+    await tap(button(page, help));
+  }
+  await expect(page.getByRole('img', { name: 'Anfang: Sch' })).toBeVisible();
+  await expect(page.getByRole('img', { name: '3 Silben' })).toBeVisible();
+  await expect(page.getByText('Animation')).toBeVisible();
+  const boxes = await page
+    .getByRole('button')
+    .evaluateAll(all => all.map(each => each.getBoundingClientRect().right));
+  expect(Math.max(...boxes)).toBeLessThan(SIZES.tablet.width * 0.65);
+  expect((await button(page, 'Mund').boundingBox())!.width).toBeGreaterThan(
+    (await button(page, 'Hören').boundingBox())!.width,
+  );
+
+  for (const step of ['Lösung zeigen', 'Noch nicht', 'Richtig', 'Weiter']) {
+    await tap(button(page, step));
+  }
+  const api = await server.redeem(await therapist.invite(patient));
+  await expect
+    .poll(async () =>
+      (await storedPractice(api)).attempts.map(({ helpsUsed, tries }) => [helpsUsed.sort(), tries]),
+    )
+    .toEqual([[['audio', 'firstLetter', 'syllables', 'video'], 2]]);
+});

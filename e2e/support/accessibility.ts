@@ -1,0 +1,65 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { SIZES } from './device';
+
+/** Runs in the page. Text inside a picture or figure is a chart tick. */
+function measure({ touch, body, tick }: { touch: number; body: number; tick: number }): string[] {
+  const faults: string[] = [];
+  const scope = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
+  const name = (element: Element) => (element.ariaLabel ?? element.textContent ?? '').slice(0, 40);
+  const targets =
+    'button, a, input, textarea, [role=button], [role=checkbox], [role=radio], [role=tab]';
+  for (const target of scope.querySelectorAll(targets)) {
+    const { width, height, right, left } = target.getBoundingClientRect();
+    if (target.checkVisibility() && Math.round(Math.min(width, height)) < touch) {
+      faults.push(`target of ${width}×${height}: ${name(target)}`);
+    }
+    if (target.checkVisibility() && (right > innerWidth + 1 || left < -1)) {
+      faults.push(`off the side: ${name(target)}`);
+    }
+  }
+  const texts = document.createTreeWalker(scope, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const element = texts.currentNode.parentElement!;
+    if (/[\p{L}\p{N}]/u.test(texts.currentNode.textContent!) && element.checkVisibility()) {
+      const size = parseFloat(getComputedStyle(element).fontSize);
+      if (size < (element.closest('[role=img], [role=figure]') ? tick : body)) {
+        faults.push(`text of ${size}: ${name(element)}`);
+      }
+      if (element.getBoundingClientRect().right > innerWidth + 1) {
+        faults.push(`off the side: ${name(element)}`);
+      }
+    }
+  }
+  if (document.documentElement.scrollWidth > innerWidth) {
+    faults.push('the page scrolls sideways');
+  }
+  return faults;
+}
+
+/** Checks what is on screen at phone, tablet and PC size. `SCREENSHOTS=FOLDER` keeps a picture of each. */
+export async function expectAccessible(page: Page, screen: string): Promise<void> {
+  await expect(page.getByText('Einen Moment …')).toHaveCount(0);
+  await page.getByRole('heading').first().waitFor();
+  for (const size of ['phone', 'tablet', 'pc'] as const) {
+    await page.setViewportSize(SIZES[size]);
+    await page.evaluate(() => new Promise(done => setTimeout(done, 150)));
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({
+        resultTypes: ['violations'],
+        rules: { 'color-contrast-enhanced': { enabled: true } },
+      })
+      .analyze();
+    const faults = [
+      ...violations.flatMap(({ id, nodes }) =>
+        nodes.slice(0, 3).map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+      ),
+      ...(await page.evaluate(measure, { touch: 64, body: 22, tick: 18 })),
+    ];
+    if (process.env.SCREENSHOTS) {
+      await page.screenshot({ path: `${process.env.SCREENSHOTS}/${size}-${screen}.png` });
+    }
+    expect.soft([...new Set(faults)], `${screen} at ${size} size`).toEqual([]);
+  }
+}
