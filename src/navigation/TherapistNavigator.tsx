@@ -3,8 +3,14 @@ import type { ReactElement } from 'react';
 import { IdleSignOut } from '../components/account/IdleSignOut';
 import { SourcesScreen } from '../screens/SourcesScreen';
 import type { SignedInUser } from '../services/account/signedInUser';
+import { lazyNamed } from './lazyNamed';
 import { RoleNavigation, STACK_OPTIONS, suspendedScreen } from './RoleNavigation';
 import { THERAPIST_PATHS, THERAPIST_TAB_PATHS, type TherapistRoutes } from './routes';
+
+const SetBuilderScreen = lazyNamed(
+  () => import('../screens/therapist/SetBuilderScreen'),
+  'SetBuilderScreen',
+);
 
 const Stack = createNativeStackNavigator<TherapistRoutes>();
 const PATHS = { ...THERAPIST_PATHS, TherapistTabs: { screens: THERAPIST_TAB_PATHS } };
@@ -19,6 +25,7 @@ export function TherapistNavigator({ user }: TherapistNavigatorProps): ReactElem
       <RoleNavigation firstScreen="TherapistTabs" paths={PATHS}>
         <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={suspendedScreen}>
           <Stack.Screen name="Sources" component={SourcesScreen} />
+          <Stack.Screen name="SetBuilder" component={SetBuilderScreen} />
         </Stack.Navigator>
       </RoleNavigation>
     </IdleSignOut>

@@ -3,5 +3,5 @@ import { i18next } from '../../i18n';
 
 /** What a level means in an area, in one line. */
 export function levelText(area: Area, level: number): string {
-  return i18next.t(`builder.levels.${area}.${level as (typeof LEVELS)[number]}`);
+  return i18next.t(`builder.levels.${area}.level${level as (typeof LEVELS)[number]}`);
 }

@@ -1,9 +1,8 @@
 import type { Reason } from '../../../domain/proposals/types';
 import { i18next } from '../../i18n';
-import type { builder } from '../../i18n/de/builder';
 
 export function frequencyText(band: number): string {
-  return i18next.t(`builder.frequency.${band as keyof typeof builder.frequency}`);
+  return i18next.t(`builder.frequency.band${band as 1 | 2 | 3 | 4 | 5}`);
 }
 
 /** Why an item is proposed, as in "Garten · häufig · 2 Silben". */

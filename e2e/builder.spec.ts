@@ -1,0 +1,222 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Locator, Page } from '@playwright/test';
+import type { Patient } from '../domain/model/patient';
+import type { PracticeSet, SetFeed } from '../domain/model/practiceSet';
+import { button, SIZES } from './support/device';
+import { pictures } from './support/exercise';
+import { expect, test } from './support/fixtures';
+import type { TherapistApi } from './support/therapistApi';
+
+const pathOf = (patient: Patient, set?: PracticeSet): string =>
+  `/app/set/${patient.id}${set ? `/${set.id}` : ''}`;
+const radio = (page: Page, name: string): Locator => page.getByRole('radio', { name, exact: true });
+const tile = (page: Page, name: string): Locator =>
+  page.getByRole('checkbox', { name, exact: true }).first();
+const search = (page: Page): Locator => page.getByRole('textbox', { name: 'Suchen' });
+const setList = (page: Page): Locator => page.getByRole('region', { name: 'Einträge im Set' });
+const row = (page: Page, text: string): Locator =>
+  setList(page)
+    .getByRole('button')
+    .filter({ has: page.getByText(text, { exact: true }) });
+
+async function setsOf(therapist: TherapistApi, patient: Patient): Promise<PracticeSet[]> {
+  return (await therapist.client.ok('GET', `/sets?patientId=${patient.id}`)).sets;
+}
+
+async function pick(page: Page, query: string, text = query): Promise<void> {
+  await search(page).fill(query);
+  await tile(page, text).click();
+}
+
+async function more(page: Page, action: string): Promise<void> {
+  await button(page, 'Mehr').click();
+  await button(page, action).click();
+}
+
+async function leaveBy(page: Page, press: Promise<void>): Promise<void> {
+  await press;
+  await expect(page).not.toHaveURL(/\/set\//);
+}
+
+async function expectOrder(page: Page, texts: string[]): Promise<void> {
+  await expect(setList(page)).toHaveText(new RegExp(texts.join('.*')));
+}
+
+test('a set is built by search and filters, and assigned', async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  const patient = await therapist.addPatient({ interests: ['Garten'] });
+  const page = await openAsTherapist(pathOf(patient));
+  const distractors = page.getByRole('radiogroup', { name: 'Ablenker' });
+  await expect(distractors.getByRole('radio', { checked: true })).toHaveText('1');
+  await expect(page.getByLabel('Name')).toHaveValue('Garten');
+  await radio(page, 'Sprechen').click();
+  await expect(distractors).toBeHidden();
+  await expect(page.getByText('Das Wort wird vorgesprochen')).toBeVisible();
+  await page.getByLabel('Name').fill(' ');
+  await button(page, 'Fertig').click();
+  await expect(page.getByRole('alert')).toContainText('Namen');
+  await page.getByLabel('Name').fill('Frühstück');
+  await button(page, 'Fertig').click();
+
+  await button(page, 'Zuweisen').click();
+  await expect(page.getByText('mindestens einen Eintrag')).toBeVisible();
+  await pick(page, 'KAESE', 'Käse');
+  await pick(page, 'Brot');
+  await search(page).fill('');
+  await button(page, 'Filter').click();
+  await button(page, 'Art').click();
+  await radio(page, 'Text').click();
+  const texts = (await therapist.library()).filter(item => item.type === 'text');
+  await button(page, `${texts.length} Treffer zeigen`).click();
+  await page
+    .getByRole('checkbox', { name: /Nur Lesen/ })
+    .first()
+    .click();
+  await expect(page.getByText('Texte gibt es nur beim Lesen')).toBeVisible();
+  await button(page, '2 ohne Aufnahme · 2 ohne Video').click();
+  await expect(page.getByText('Käse · Brot')).toHaveCount(2);
+  await expect(page.getByText('Die Bibliothek zeigt Zeichnungen')).toBeVisible();
+  await button(page, 'Schließen').click();
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+
+  await page.route('**/sets', route => route.abort(), { times: 1 });
+  await button(page, 'Zuweisen').click();
+  await expect(page.getByRole('alert')).toContainText('Keine Verbindung');
+  await leaveBy(page, button(page, 'Zuweisen').click());
+  const itemIds = [(await therapist.item('Käse')).id, (await therapist.item('Brot')).id];
+  expect(await setsOf(therapist, patient)).toMatchObject([
+    { name: 'Frühstück', area: 'speaking', difficulty: 1, status: 'assigned', itemIds },
+  ]);
+});
+
+test('proposals fill a set on a phone, up to its limit', async ({ therapist, openAsTherapist }) => {
+  const patient = await therapist.addPatient({ severity: 'moderate', interests: ['Garten'] });
+  const page = await openAsTherapist(pathOf(patient), { viewport: SIZES.phone });
+  await button(page, 'Fertig').click();
+  await button(page, 'Vorschlagen').click();
+  await expect(radio(page, 'Set (10)')).toBeVisible();
+  await setList(page)
+    .getByRole('button', { name: /Garten · / })
+    .first()
+    .click();
+  const swapped = await page.getByRole('heading', { level: 2 }).innerText();
+  await button(page, 'Tauschen').click();
+  await expect(row(page, swapped)).toBeHidden();
+  await button(page, 'Rückgängig').click();
+  await expect(row(page, swapped)).toBeVisible();
+  for (let count = 15; count <= 60; count += 5) {
+    await button(page, 'Mehr vorschlagen').click();
+    await expect(radio(page, `Set (${count})`)).toBeVisible();
+  }
+  await radio(page, 'Bibliothek').click();
+  await pick(page, 'Saxofon');
+  await expect(page.getByText('Das Set ist voll')).toBeVisible();
+  await leaveBy(page, button(page, 'Als Entwurf').click());
+  const [set] = await setsOf(therapist, patient);
+  expect([set.status, set.itemIds.length]).toEqual(['draft', 60]);
+});
+
+test('items move by drag and by button, and edits survive', async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  const patient = await therapist.addPatient();
+  const set = await therapist.assign(patient, ['Apfel', 'Hund', 'Haus'], { area: 'speaking' });
+  const page = await openAsTherapist(pathOf(patient, set), { viewport: SIZES.pc });
+  const handles = page.getByTestId('drag-handle');
+  await handles.first().hover();
+  const last = (await handles.last().boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(last.x + last.width / 2, last.y + last.height - 10, { steps: 20 });
+  await page.mouse.up();
+  await expectOrder(page, ['Hund', 'Haus', 'Apfel']);
+  await row(page, 'Haus').click();
+  await button(page, 'Nach oben').click();
+  await button(page, 'Fertig').click();
+
+  await button(page, 'Zurück').click();
+  await button(page, 'Weiter bearbeiten').click();
+  page.on('dialog', dialog => void dialog.accept());
+  await page.reload();
+  await expect(page.getByText('Änderungen sind wieder da')).toBeVisible();
+  await expectOrder(page, ['Haus', 'Hund', 'Apfel']);
+  await leaveBy(page, button(page, 'Speichern').click());
+  expect((await setsOf(therapist, patient))[0].itemIds).toEqual([...set.itemIds].reverse());
+
+  await page.goto(new URL(pathOf(patient, set), page.url()).href);
+  await button(page, 'Hund entfernen').click();
+  await button(page, 'Zurück').click();
+  await leaveBy(page, button(page, 'Änderungen verwerfen').click());
+  await page.goto(new URL(pathOf(patient, set), page.url()).href);
+  await expectOrder(page, ['Haus', 'Hund', 'Apfel']);
+});
+
+test('a vetoed distractor never reaches the patient', async ({
+  server,
+  therapist,
+  openAsTherapist,
+}) => {
+  const patient = await therapist.addPatient({ severity: 'moderate' });
+  const set = await therapist.assign(patient, ['Apfel'], { area: 'reading' });
+  const page = await openAsTherapist(pathOf(patient, set));
+  const shown = (): Promise<string[]> => button(page, / streichen$/).allInnerTexts();
+  await row(page, 'Apfel').click();
+  await expect(button(page, / streichen$/)).toHaveCount(3);
+  const [struck, spared] = await shown();
+  await button(page, `${spared} streichen`).click();
+  await button(page, `${spared} wieder zulassen`).click();
+  await button(page, `${struck} streichen`).click();
+  await expect(button(page, `${struck} streichen`)).toBeHidden();
+  const distractors = await shown();
+  expect(distractors).toContain(spared);
+  await button(page, 'Fertig').click();
+
+  await button(page, 'Als Patient ansehen').click();
+  await expect(pictures(page)).toHaveCount(4);
+  await page.keyboard.press('Escape');
+  await leaveBy(page, button(page, 'Speichern').click());
+  const device = await server.redeem(await therapist.invite(patient));
+  const { sets }: SetFeed = await device.ok('GET', '/sets');
+  expect(sets[0].distractorsByItem[set.itemIds[0]].map(({ text }) => text)).toEqual(distractors);
+  expect((await device.ok('GET', '/export')).sessions).toEqual([]);
+});
+
+test('pasted words wait for a picture and stay with their patient', async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  const patient = await therapist.addPatient();
+  const other = await therapist.addPatient({ pseudonym: 'Frau M' });
+  const set = await therapist.assign(patient, ['Apfel'], { area: 'speaking' });
+  const page = await openAsTherapist(pathOf(patient, set));
+  await more(page, 'Wortliste einfügen');
+  await page.getByLabel('Wörter').fill('hund; Bello,\r\nApfel\r\n');
+  await expect(page.getByText('Doppelt: Apfel')).toBeVisible();
+  await button(page, '2 hinzufügen').click();
+  await expect(row(page, 'Bello')).toContainText('Wartet auf ein Bild');
+
+  await more(page, 'Set kopieren');
+  await radio(page, 'Schreiben').click();
+  await radio(page, 'Frau M').click();
+  await expect(page.getByText('Bello: Gehört zu einem anderen Patienten')).toBeVisible();
+  await button(page, 'Kopie anlegen').click();
+  await expect(page.getByText('als Entwurf bei Frau M')).toBeVisible();
+  await button(page, 'Schließen').click();
+  await leaveBy(page, more(page, 'Zuweisung aufheben'));
+
+  const [saved] = await setsOf(therapist, patient);
+  expect([saved.status, saved.itemIds.length, saved.waitingItemIds.length]).toEqual([
+    'draft',
+    2,
+    1,
+  ]);
+  expect(await setsOf(therapist, other)).toMatchObject([
+    { area: 'writing', status: 'draft', itemIds: saved.itemIds, waitingItemIds: [] },
+  ]);
+
+  await page.goto(new URL(pathOf(patient, set), page.url()).href);
+  await leaveBy(page, more(page, 'Archivieren'));
+  expect((await setsOf(therapist, patient))[0].status).toBe('archived');
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AREAS, type Area } from '../../../domain/model/practiceSet';
+import { areaLook } from '../../theme';
+import { ChoiceChips } from '../common/ChoiceChips';
+
+interface AreaChipsProps {
+  value: Area;
+  onChange: (area: Area) => void;
+}
+
+export function AreaChips(props: AreaChipsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ChoiceChips
+      label={t('builder.settings.area')}
+      choices={AREAS.map(area => ({ value: area, label: t(`areas.${area}`), ...areaLook[area] }))}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as newId } from 'uuid';
+import { itemLabel } from '../../../domain/model/item';
+import type { PracticeSet } from '../../../domain/model/practiceSet';
+import { duplicateSet } from '../../../domain/sets/editing';
+import { useToday } from '../../hooks/useToday';
+import { patientsQuery } from '../../services/patients';
+import { createSet } from '../../services/sets';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { ChoiceChips } from '../common/ChoiceChips';
+import { Dialog } from '../common/Dialog';
+import { FailureNotice } from '../common/FailureNotice';
+import { Loaded } from '../common/Loaded';
+import { Notice } from '../common/Notice';
+import { AreaChips } from './AreaChips';
+import type { SetEditor } from './useSetEditor';
+
+interface CopyDialogProps {
+  editor: SetEditor;
+  onOpenCopy: (patientId: string, copy: PracticeSet) => void;
+  onClose: () => void;
+}
+
+export function CopyDialog({ editor, onOpenCopy, onClose }: CopyDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const patients = useQuery(patientsQuery(useToday()));
+  const [area, setArea] = useState(editor.draft.area);
+  const [patientId, setPatientId] = useState(editor.patient.id);
+  const [id] = useState(() => newId());
+  const { copy, leftOut } = duplicateSet(
+    { ...editor.set, itemIds: editor.draft.ids },
+    { area, patientId },
+    editor.index,
+  );
+  const copying = useMutation({ mutationFn: () => createSet({ ...copy, id }) });
+  const title = t('builder.copy.title');
+
+  if (copying.isSuccess) {
+    const { pseudonym } = patients.data?.find(({ id: one }) => one === patientId) ?? editor.patient;
+    return (
+      <Dialog title={title} closeLabel={t('common.close')} onClose={onClose}>
+        <Notice icon="check" text={t('builder.copy.created', { pseudonym })} />
+        <ActionButton
+          label={t('builder.copy.open')}
+          onPress={() => onOpenCopy(patientId, copying.data)}
+        />
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog title={title} maxWidth={860} onClose={onClose}>
+      <AreaChips value={area} onChange={setArea} />
+      <Loaded query={patients}>
+        {all => (
+          <ChoiceChips
+            label={t('builder.copy.patient')}
+            choices={all.map(patient => ({ value: patient.id, label: patient.pseudonym }))}
+            value={patientId}
+            onChange={setPatientId}
+          />
+        )}
+      </Loaded>
+      {leftOut.length > 0 && (
+        <Notice tone="caution" text={t('builder.copy.leftOut')}>
+          {leftOut.map(({ item, reason }) => (
+            <AppText key={item.id}>
+              {itemLabel(item)}: {t(`builder.obstacles.${reason}`)}
+            </AppText>
+          ))}
+        </Notice>
+      )}
+      {copy.itemIds.length === 0 && <Notice tone="error" text={t('builder.copy.nothingLeft')} />}
+      <FailureNotice error={copying.error} />
+      <ActionButton
+        label={t('builder.copy.create')}
+        icon="content-copy"
+        disabled={copy.itemIds.length === 0}
+        busy={copying.isPending}
+        onPress={() => copying.mutate()}
+      />
+    </Dialog>
+  );
+}

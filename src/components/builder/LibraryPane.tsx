@@ -1,0 +1,146 @@
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { searchItems, type ItemFilters } from '../../../domain/library/search';
+import type { Item } from '../../../domain/model/item';
+import { LARGEST_FONT_SCALE, space } from '../../theme';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { NothingYet } from '../common/NothingYet';
+import { flex, Row } from '../common/Row';
+import { TextField } from '../common/TextField';
+import { FilterDialog } from './FilterDialog';
+import { gridRows, tileWidth } from './gridRows';
+import { LibraryTile } from './LibraryTile';
+import { QuickFilters } from './QuickFilters';
+import type { SetEditor } from './useSetEditor';
+
+const FIRST_ROWS = 4;
+
+interface LibraryPaneProps {
+  editor: SetEditor;
+  width: number;
+  onToggle: (item: Item) => void;
+  /** Offers a word that the library lacks as an own item. */
+  onMissing: (text: string) => void;
+}
+
+export function LibraryPane({
+  editor: { draft, index, patient },
+  width,
+  onToggle,
+  onMissing,
+}: LibraryPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const fontScale = Math.min(useWindowDimensions().fontScale, LARGEST_FONT_SCALE);
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState<ItemFilters>({});
+  const [isFiltering, setIsFiltering] = useState(false);
+  const list = useRef<FlatList<Item[]>>(null);
+  const found = useMemo(
+    () => searchItems({ ...filters, query, patientId: patient.id }, index),
+    [filters, query, patient.id, index],
+  );
+  const rows = useMemo(() => gridRows(found, width, fontScale), [found, width, fontScale]);
+  const isFiltered = Object.values(filters).some(Boolean);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filters]);
+
+  const nothingFound = (
+    <NothingYet picture={null} title={t('builder.search.nothing')}>
+      {isFiltered && (
+        <ActionButton
+          label={t('builder.filters.clear')}
+          tone="soft"
+          onPress={() => setFilters({})}
+        />
+      )}
+      {query.trim() !== '' && (
+        <ActionButton
+          label={t('builder.search.makeOwn')}
+          icon="plus"
+          tone="soft"
+          onPress={() => onMissing(query)}
+        />
+      )}
+    </NothingYet>
+  );
+
+  return (
+    <View role="region" aria-label={t('builder.library')} style={styles.pane}>
+      <Row>
+        <View style={flex.fill}>
+          <TextField
+            hideLabel
+            label={t('builder.search.label')}
+            placeholder={t('builder.search.label')}
+            icon="magnify"
+            autoCorrect={false}
+            autoCapitalize="none"
+            returnKeyType="search"
+            selectTextOnFocus
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+        <ActionButton
+          label={t('builder.filters.title')}
+          icon="filter-variant"
+          tone={isFiltered ? 'main' : 'outline'}
+          onPress={() => setIsFiltering(true)}
+        />
+      </Row>
+      <Row style={styles.count}>
+        <AppText variant="muted" role="status">
+          {t('builder.search.found', { count: found.length })}
+        </AppText>
+        <View style={flex.fill}>
+          <QuickFilters interests={patient.interests} filters={filters} onChange={setFilters} />
+        </View>
+      </Row>
+      <FlatList
+        ref={list}
+        data={rows}
+        extraData={draft}
+        keyExtractor={(_, position) => String(position)}
+        initialNumToRender={FIRST_ROWS}
+        maxToRenderPerBatch={FIRST_ROWS}
+        windowSize={2}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={nothingFound}
+        renderItem={({ item: row }) => (
+          <View style={styles.row}>
+            {row.map(item => (
+              <LibraryTile
+                key={item.id}
+                item={item}
+                area={draft.area}
+                width={tileWidth(item, fontScale)}
+                chosen={draft.ids.includes(item.id)}
+                onToggle={onToggle}
+              />
+            ))}
+          </View>
+        )}
+      />
+      {isFiltering && (
+        <FilterDialog
+          patientId={patient.id}
+          index={index}
+          filters={filters}
+          count={found.length}
+          onChange={setFilters}
+          onClose={() => setIsFiltering(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, gap: space.s },
+  count: { gap: space.m },
+  row: { flexDirection: 'row', gap: space.s, paddingBottom: space.s },
+});

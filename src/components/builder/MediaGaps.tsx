@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { itemLabel } from '../../../domain/model/item';
+import { mediaGaps } from '../../../domain/sets/gaps';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { Dialog } from '../common/Dialog';
+import { DrawingsNote } from './DrawingsNote';
+import type { SetEditor } from './useSetEditor';
+
+interface MediaGapsButtonProps {
+  editor: SetEditor;
+  onPress: () => void;
+}
+
+export function MediaGapsButton({ editor, onPress }: MediaGapsButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { withoutRecording, withoutVideo } = mediaGaps(editor.set, editor.index);
+  const counts = { recordings: withoutRecording.length, videos: withoutVideo.length };
+  return counts.recordings + counts.videos === 0 ? null : (
+    <ActionButton
+      label={t('builder.gaps.summary', counts)}
+      icon="microphone-off"
+      tone="plain"
+      onPress={onPress}
+    />
+  );
+}
+
+interface MediaGapsDialogProps {
+  editor: SetEditor;
+  onRecord: () => void;
+  onClose: () => void;
+}
+
+export function MediaGapsDialog({ editor, onRecord, onClose }: MediaGapsDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const gaps = mediaGaps(editor.set, editor.index);
+  return (
+    <Dialog title={t('builder.gaps.title')} closeLabel={t('common.close')} onClose={onClose}>
+      {(['withoutRecording', 'withoutVideo'] as const)
+        .filter(gap => gaps[gap].length > 0)
+        .map(gap => (
+          <View key={gap}>
+            <AppText variant="bold">{t(`builder.gaps.${gap}`)}</AppText>
+            <AppText>{gaps[gap].map(itemLabel).join(' · ')}</AppText>
+          </View>
+        ))}
+      <ActionButton label={t('builder.actions.record')} icon="microphone" onPress={onRecord} />
+      <DrawingsNote />
+    </Dialog>
+  );
+}

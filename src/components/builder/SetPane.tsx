@@ -1,0 +1,149 @@
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type FlatList } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import { itemsWithIds } from '../../../domain/library/itemIndex';
+import { LIMITS } from '../../../domain/limits';
+import type { Item } from '../../../domain/model/item';
+import { reasonFor } from '../../../domain/proposals/reasons';
+import { reviewChoices } from '../../../domain/sets/gaps';
+import { obstacleIn } from '../../../domain/sets/playability';
+import { space } from '../../theme';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { Notice } from '../common/Notice';
+import { flex, Row } from '../common/Row';
+import { DrawingsNote } from './DrawingsNote';
+import { MediaGapsButton } from './MediaGaps';
+import { reasonText } from './reasonText';
+import { SetRow, type RowAction } from './SetRow';
+import type { ItemActions } from './useItemActions';
+import type { SetEditor } from './useSetEditor';
+
+const ROOMY_FROM = 440;
+/** Lets the new rows be measured first. */
+const SCROLL_DELAY_MS = 150;
+
+interface SetPaneProps {
+  editor: SetEditor;
+  actions: ItemActions;
+  width: number;
+  onOpen: (item: Item) => void;
+  onEdit: (item: Item) => void;
+  onShowGaps: () => void;
+}
+
+export function SetPane({
+  editor,
+  actions,
+  width,
+  onOpen,
+  onEdit,
+  onShowGaps,
+}: SetPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const { draft, index, leftOut } = editor;
+  const items = useMemo(() => itemsWithIds(index, draft.ids), [index, draft.ids]);
+  // Choosing distractors is slow for a full set, so a tap is painted first.
+  const settled = useDeferredValue(editor);
+  const reviews = useMemo(() => reviewChoices(settled.set, settled.index), [settled]);
+
+  const handlers = { open: onOpen, addPicture: onEdit, swap: actions.swap, remove: actions.remove };
+  const latest = useRef(handlers);
+  useEffect(() => {
+    latest.current = handlers;
+  });
+  const onAction = useCallback((action: RowAction, item: Item) => latest.current[action](item), []);
+
+  const list = useRef<FlatList<Item>>(null);
+  const shownCount = useRef(items.length);
+  useEffect(() => {
+    const hasGrown = shownCount.current > 0 && items.length > shownCount.current;
+    shownCount.current = items.length;
+    if (hasGrown) {
+      const timer = setTimeout(
+        () => list.current?.scrollToEnd({ animated: false }),
+        SCROLL_DELAY_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [items.length]);
+
+  function warningFor(item: Item): string | null {
+    const obstacle = obstacleIn(draft.area, item);
+    const review = reviews.get(item.id);
+    if (obstacle) {
+      return t(`builder.obstacles.${obstacle}`);
+    }
+    if (review?.isLonePhoto) {
+      return t('builder.list.lonePhoto');
+    }
+    return review?.hasFewerChoices ? t('builder.list.fewerChoices') : null;
+  }
+
+  return (
+    <GestureHandlerRootView role="region" aria-label={t('builder.list.label')} style={styles.pane}>
+      <Row>
+        <AppText variant="bold" role="status" style={flex.fill}>
+          {t('builder.size', { count: items.length, most: LIMITS.setItems })}
+        </AppText>
+        <ActionButton
+          label={t(items.length === 0 ? 'builder.list.propose' : 'builder.list.proposeMore')}
+          icon="auto-fix"
+          tone={items.length === 0 ? 'main' : 'soft'}
+          onPress={actions.propose}
+        />
+      </Row>
+      {leftOut.length > 0 && (
+        <Notice
+          tone="caution"
+          text={t('builder.list.leftOut', {
+            count: leftOut.length,
+            area: t(`areas.${draft.area}`),
+          })}
+        />
+      )}
+      <ReorderableList
+        ref={list}
+        data={items}
+        keyExtractor={item => item.id}
+        initialNumToRender={LIMITS.setItems}
+        onReorder={({ from, to }) => actions.move(from, to)}
+        tabIndex={0}
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            <AppText variant="muted">{t('builder.list.empty')}</AppText>
+            <DrawingsNote />
+          </View>
+        }
+        ListFooterComponent={<MediaGapsButton editor={editor} onPress={onShowGaps} />}
+        renderItem={({ item }) => {
+          const warning = warningFor(item);
+          return (
+            <SetRow
+              item={item}
+              note={warning ?? reasonText(reasonFor(item, actions.context, index))}
+              isWarning={warning !== null}
+              isWaiting={editor.set.waitingItemIds.includes(item.id)}
+              roomy={width >= ROOMY_FROM}
+              onAction={onAction}
+            />
+          );
+        }}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, gap: space.s },
+  empty: { gap: space.l, paddingTop: space.s },
+});

@@ -1,0 +1,201 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Item } from '../../../domain/model/item';
+import type { SetStatus } from '../../../domain/model/practiceSet';
+import { practiceSetSchema } from '../../../domain/schemas/practiceSet';
+import { toPlayableSet } from '../../../domain/sets/playableSet';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { usePageSize } from '../../hooks/usePageSize';
+import type { TherapistScreenProps } from '../../navigation/routes';
+import { changeSet, createSet } from '../../services/sets';
+import { ActionButton } from '../common/ActionButton';
+import { PageFrame } from '../common/PageFrame';
+import { ExercisePreview } from '../exercise/ExercisePreview';
+import { BuilderFooter } from './BuilderFooter';
+import { BUILDER_WIDTH, BuilderPanes } from './BuilderPanes';
+import { CopyDialog } from './CopyDialog';
+import { ItemDialog } from './ItemDialog';
+import { LibraryPane } from './LibraryPane';
+import { MediaGapsDialog } from './MediaGaps';
+import { MoreDialog } from './MoreDialog';
+import { PasteDialog } from './PasteDialog';
+import { SetPane } from './SetPane';
+import { setNameSchema, SettingsDialog } from './SettingsDialog';
+import { useItemActions } from './useItemActions';
+import { useNewOwnItems } from './useNewOwnItems';
+import { useSetEditor, type EditorSource } from './useSetEditor';
+
+type Overlay = 'settings' | 'more' | 'paste' | 'copy' | 'gaps' | 'preview' | { itemId: string };
+
+interface SetWorkbenchProps extends EditorSource {
+  navigation: TherapistScreenProps<'SetBuilder'>['navigation'];
+}
+
+export function SetWorkbench({ navigation, ...source }: SetWorkbenchProps): ReactElement {
+  const { t } = useTranslation();
+  const { patient, index, saved, stored } = source;
+  const { wide } = usePageSize();
+  const editor = useSetEditor(source);
+  const { draft, set } = editor;
+  const actions = useItemActions(editor);
+  const newItems = useNewOwnItems(editor, actions.add);
+  const [pasted, setPasted] = useState('');
+  const guard = useLeaveGuard(editor.hasEdits, editor.dropEdits);
+  const [overlay, setOverlay] = useState<Overlay | null>(saved || stored.edits ? null : 'settings');
+  const close = (): void => setOverlay(null);
+
+  const saving = useMutation({
+    mutationFn: (status: SetStatus) => {
+      const input = practiceSetSchema.cast({ ...set, status }, { stripUnknown: true });
+      return saved ? changeSet(saved.id, input) : createSet(input);
+    },
+    onSuccess: () => editor.dropEdits(),
+  });
+
+  /** Runs `action` if the set is complete, and otherwise points to what it lacks. */
+  function whenComplete(action: () => void): void {
+    close();
+    if (set.itemIds.length === 0) {
+      actions.setRemark({ text: t('builder.needsItem'), tone: 'caution' });
+    } else if (setNameSchema.isValidSync({ name: draft.name })) {
+      action();
+    } else {
+      setOverlay('settings');
+    }
+  }
+
+  function save(status: SetStatus, onSuccess: () => void): void {
+    if (!saving.isPending) {
+      actions.setRemark(null);
+      whenComplete(() => saving.mutate(status, { onSuccess }));
+    }
+  }
+
+  const saveAndLeave = (status: SetStatus): void =>
+    save(status, () => {
+      guard.allowLeaving();
+      navigation.goBack();
+    });
+  const record = (): void =>
+    save(set.status, () => {
+      navigation.setParams({ setId: set.id });
+      navigation.navigate('RecordSet', { setId: set.id });
+    });
+
+  function openEditor(item?: Item): void {
+    close();
+    navigation.navigate('ItemEditor', item ? { itemId: item.id } : { patientId: patient.id });
+  }
+
+  function paste(text: string): void {
+    newItems.stop();
+    setPasted(text);
+    setOverlay('paste');
+  }
+
+  const openItem = overlay && typeof overlay === 'object' ? index.byId.get(overlay.itemId) : null;
+  const restored = { text: t('builder.restored'), undo: editor.dropEdits };
+
+  return (
+    <PageFrame
+      title={t('builder.title', { name: draft.name, pseudonym: patient.pseudonym })}
+      scrolls={false}
+      maxWidth={BUILDER_WIDTH}
+      onBack={navigation.goBack}
+      action={
+        <ActionButton
+          label={t('builder.actions.more')}
+          icon="dots-horizontal"
+          tone="soft"
+          iconOnly={!wide}
+          onPress={() => setOverlay('more')}
+        />
+      }
+      footer={
+        <BuilderFooter
+          status={set.status}
+          saving={saving.isPending ? saving.variables : null}
+          remark={actions.remark ?? (stored.restored && editor.hasEdits ? restored : null)}
+          failure={saving.error ?? stored.failure}
+          onPreview={() => whenComplete(() => setOverlay('preview'))}
+          onSave={saveAndLeave}
+        />
+      }
+    >
+      <BuilderPanes
+        draft={draft}
+        onOpenSettings={() => setOverlay('settings')}
+        library={width => (
+          <LibraryPane editor={editor} width={width} onToggle={actions.toggle} onMissing={paste} />
+        )}
+        set={width => (
+          <SetPane
+            editor={editor}
+            actions={actions}
+            width={width}
+            onOpen={item => setOverlay({ itemId: item.id })}
+            onEdit={openEditor}
+            onShowGaps={() => setOverlay('gaps')}
+          />
+        )}
+      />
+      {overlay === 'settings' && <SettingsDialog editor={editor} onClose={close} />}
+      {overlay === 'gaps' && <MediaGapsDialog editor={editor} onRecord={record} onClose={close} />}
+      {overlay === 'preview' && (
+        <ExercisePreview set={toPlayableSet(set, index)} patient={patient} onClose={close} />
+      )}
+      {overlay === 'more' && (
+        <MoreDialog
+          status={saved?.status ?? null}
+          onClose={close}
+          handlers={{
+            record,
+            paste: () => paste(pasted),
+            newItem: () => {
+              newItems.expect();
+              openEditor();
+            },
+            copy: () => setOverlay('copy'),
+            saveDraft: () => saveAndLeave('draft'),
+            unassign: () => saveAndLeave('draft'),
+            archive: () => saveAndLeave('archived'),
+          }}
+        />
+      )}
+      {overlay === 'paste' && (
+        <PasteDialog
+          editor={editor}
+          text={pasted}
+          onChangeText={setPasted}
+          onClose={close}
+          onAdd={ids => {
+            actions.add(ids);
+            setPasted('');
+            close();
+          }}
+        />
+      )}
+      {overlay === 'copy' && (
+        <CopyDialog
+          editor={editor}
+          onClose={close}
+          onOpenCopy={(patientId, copy) => {
+            close();
+            navigation.push('SetBuilder', { patientId, setId: copy.id });
+          }}
+        />
+      )}
+      {openItem && (
+        <ItemDialog
+          editor={editor}
+          actions={actions}
+          item={openItem}
+          onEdit={() => openEditor(openItem)}
+          onClose={close}
+        />
+      )}
+      {guard.question}
+    </PageFrame>
+  );
+}

@@ -1,0 +1,53 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SetWorkbench } from '../../components/builder/SetWorkbench';
+import type { KeptEdits } from '../../components/builder/useSetEditor';
+import { FailureNotice } from '../../components/common/FailureNotice';
+import { PageFrame } from '../../components/common/PageFrame';
+import { Waiting } from '../../components/common/Waiting';
+import { useStoredEdits } from '../../hooks/useStoredEdits';
+import type { TherapistScreenProps } from '../../navigation/routes';
+import { itemIndexQuery } from '../../services/items';
+import { patientQuery } from '../../services/patients';
+import { setQuery } from '../../services/sets';
+
+function SetLoader({ route, navigation }: TherapistScreenProps<'SetBuilder'>): ReactElement {
+  const { t } = useTranslation();
+  const { patientId, setId } = route.params;
+  const patient = useQuery(patientQuery(patientId));
+  const index = useQuery(itemIndexQuery);
+  const set = useQuery({ ...setQuery(setId ?? 'new'), enabled: setId !== undefined });
+  const stored = useStoredEdits<KeptEdits>(patientId, `set/${setId ?? 'new'}`);
+  const saved = setId === undefined ? null : set.data;
+
+  if (patient.data && index.data && saved !== undefined && stored.edits !== undefined) {
+    return (
+      <SetWorkbench
+        navigation={navigation}
+        patient={patient.data}
+        index={index.data}
+        saved={saved}
+        stored={stored}
+      />
+    );
+  }
+  const failed = [patient, index, set].filter(query => query.isError && !query.isFetching);
+  return (
+    <PageFrame title={t('builder.loadingTitle')} onBack={navigation.goBack}>
+      {failed.length === 0 ? (
+        <Waiting />
+      ) : (
+        <FailureNotice
+          error={failed[0]?.error}
+          onRetry={() => failed.forEach(query => void query.refetch())}
+        />
+      )}
+    </PageFrame>
+  );
+}
+
+export function SetBuilderScreen(props: TherapistScreenProps<'SetBuilder'>): ReactElement {
+  const { patientId, setId } = props.route.params;
+  return <SetLoader key={`${patientId}/${setId}`} {...props} />;
+}
