@@ -1,6 +1,5 @@
 import path from 'node:path';
 import type * as FileType from 'file-type';
-import type { MediaField } from '../../domain/model/item';
 import { PACKAGE_ROOT } from '../packageRoot';
 
 // file-type is an ES module, which Node's own `require` loads and Jest's does not.
@@ -8,13 +7,7 @@ const nodeRequire = process
   .getBuiltinModule('node:module')
   .createRequire(path.join(PACKAGE_ROOT, 'package.json'));
 
-export type MediaKind = 'photo' | 'audio' | 'video';
-
-export const KIND_BY_FIELD: Record<MediaField, MediaKind> = {
-  photoKey: 'photo',
-  audioKey: 'audio',
-  videoKey: 'video',
-};
+export { KIND_BY_FIELD, type MediaKind } from '../../domain/model/media';
 
 export type FileFaultCode =
   'too_large' | 'too_long' | 'broken_file' | 'unsupported_file' | 'heic_not_supported';

@@ -45,7 +45,7 @@ const itemsByName = derived((index: ItemIndex) =>
 
 const SHORTEST_SENTENCE = 4;
 
-function toNewText(entry: string): NewText {
+export function toNewText(entry: string): NewText {
   if (isSingleWord(entry)) {
     const article = ARTICLES.find(word => entry.toLowerCase().startsWith(`${word} `)) ?? null;
     return { text: withoutArticle(entry).replace(/\.$/, ''), article, type: 'word' };

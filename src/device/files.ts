@@ -20,6 +20,14 @@ async function unlinkIfPresent(path: string): Promise<void> {
 const changeFolder = (folder: string, change: () => Promise<void>): Promise<void> =>
   exclusive.run(`files:${folder}`, change);
 
+/** Takes a file in without reading it into memory, which a video would not fit. */
+export function copyIntoFolder(source: string, folder: string, name: string): Promise<void> {
+  return changeFolder(folder, async () => {
+    await RNFS.mkdir(folderPath(folder), { NSURLIsExcludedFromBackupKey: true });
+    await RNFS.copyFile(source, filePath(folder, name));
+  });
+}
+
 export const files: FileStore = {
   write: (folder, name, bytes) =>
     changeFolder(folder, async () => {

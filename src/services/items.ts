@@ -38,7 +38,7 @@ function replaceInIndex(itemId: string, replacement: Item[]): void {
   void queryClient.invalidateQueries({ queryKey: ['sets'] });
 }
 
-function remembered(item: Item): Item {
+export function remembered(item: Item): Item {
   replaceInIndex(item.id, [item]);
   return item;
 }

@@ -31,6 +31,7 @@ module.exports = platform => ({
     '^@react-native-community/netinfo$': fake('netinfo'),
     '^@react-native-vector-icons/material-design-icons/static$': fake('icons'),
     '^\\./NativeSafeAreaProvider$': fake('safeArea'),
+    '^(@react-native-documents/picker|react-native-(image-picker|nitro-sound))$': fake('capture'),
     '^react-native-fs$': fake('fs'),
     '^react-native-haptic-feedback$': fake('haptics'),
     '^react-native-keyboard-controller$': 'react-native-keyboard-controller/jest',

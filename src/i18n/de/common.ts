@@ -40,6 +40,17 @@ export const failures = {
     'Die Daten auf diesem Gerät brauchen eine neuere App. Bitte aktualisieren Sie die App.',
   invalid_input: 'Eine Angabe ist nicht gültig. Bitte prüfen Sie Ihre Eingaben.',
   not_found: 'Dieser Eintrag ist nicht mehr vorhanden.',
+  too_large: 'Die Datei ist zu groß. Möglich sind Fotos bis 30 MB und Aufnahmen bis 250 MB.',
+  too_long: 'Die Aufnahme ist länger als 3 Minuten. Bitte kürzen Sie sie.',
+  broken_file: 'Die Datei ist beschädigt oder leer. Bitte wählen Sie eine andere.',
+  unsupported_file: 'Dieses Dateiformat geht nicht. Möglich sind etwa JPEG, PNG, MP3 und MP4.',
+  heic_not_supported: 'HEIC-Fotos gehen nicht. Bitte speichern Sie das Foto als JPEG.',
+  wrong_media_kind: 'Die Datei ist von anderer Art. Foto, Ton und Video haben je ihr eigenes Feld.',
+  permission_refused:
+    'Kamera oder Mikrofon sind nicht erlaubt. Wählen Sie stattdessen aus Galerie oder Dateien.',
+  capture_unavailable:
+    'Kamera oder Mikrofon sind nicht bereit. Wählen Sie stattdessen aus Galerie oder Dateien.',
+  item_in_use: 'Ein Set braucht diesen Eintrag, so wie er ist. Nehmen Sie ihn zuerst aus dem Set.',
   too_many_attempts: 'Zu viele Versuche. Bitte warten Sie einige Minuten.',
 } as const;
 

@@ -10,6 +10,13 @@ export function readDraft<T>(patientId: string | null, name: string): Promise<T 
   return currentUser().store.read<T>(draftKey(patientId, name));
 }
 
+/** For a draft whose patient is chosen in the form itself. */
+export async function findDraft<T>(name: string): Promise<T | null> {
+  const { store } = currentUser();
+  const key = (await store.keys(UNSENT.drafts)).find(stored => stored.endsWith(`/${name}`));
+  return key === undefined ? null : store.read<T>(key);
+}
+
 export function writeDraft(patientId: string | null, name: string, draft: unknown): Promise<void> {
   return currentUser().store.write({ [draftKey(patientId, name)]: draft });
 }

@@ -53,6 +53,14 @@ export default {
       .filter(entry => posix.dirname(entry) === path)
       .map(entry => posix.basename(entry));
   },
+  stat: async (path: string) => ({ size: disk.files.get(existing(path))!.length }),
+  async copyFile(from: string, to: string) {
+    existing(posix.dirname(to));
+    if (has(to) || disk.isFull) {
+      throw new Error(has(to) ? `EEXIST: ${to}` : 'ENOSPC');
+    }
+    disk.files.set(to, disk.files.get(existing(from))!);
+  },
   async moveFile(from: string, to: string) {
     if (has(to)) {
       throw new Error(`EEXIST: ${to}`);

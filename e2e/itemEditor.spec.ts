@@ -1,0 +1,291 @@
+import type { Locator, Page } from '@playwright/test';
+import {
+  ffmpegIsInstalled,
+  inspectRecording,
+  sampleMp3,
+  samplePhoto,
+  sampleRecording,
+} from '../backend/media/testing/sampleFiles';
+import { LIMITS } from '../domain/limits';
+import type { Item } from '../domain/model/item';
+import { expectAccessible } from './support/accessibility';
+import { areaTile, button, SIZES } from './support/device';
+import { soundLog } from './support/exercise';
+import { expect, test } from './support/fixtures';
+import { TherapistApi } from './support/therapistApi';
+
+const card = (page: Page, name: string): Locator => page.getByRole('group', { name, exact: true });
+const inCard = (page: Page, name: string, action: string): Locator =>
+  card(page, name).getByRole('button', { name: action });
+const radio = (page: Page, name: string): Locator => page.getByRole('radio', { name, exact: true });
+const field = (page: Page, name: string): Locator =>
+  page.getByRole('textbox', { name, exact: true });
+const UPLOADS = (url: URL): boolean => url.pathname === '/media';
+
+const allItems = (therapist: TherapistApi): Promise<Item[]> =>
+  new TherapistApi(therapist.client).library();
+const ownItems = async (therapist: TherapistApi): Promise<Item[]> =>
+  (await allItems(therapist)).filter(item => item.ownerId);
+const addItem = (therapist: TherapistApi, fields: object): Promise<Item> =>
+  therapist.client.ok('POST', '/items', { type: 'word', ...fields });
+
+async function choose(opener: Locator, buffer: Buffer, mimeType = 'image/jpeg'): Promise<void> {
+  const chooser = opener.page().waitForEvent('filechooser');
+  await opener.click();
+  await (await chooser).setFiles({ name: 'Datei', mimeType, buffer });
+}
+
+async function choosePhoto(page: Page, buffer?: Buffer, mimeType?: string): Promise<void> {
+  await choose(inCard(page, 'Foto', 'Galerie'), buffer ?? (await samplePhoto()), mimeType);
+}
+
+async function speak(start: Locator): Promise<void> {
+  const page = start.page();
+  await start.click();
+  await button(page, 'Stopp').waitFor();
+  // The length of the recording.
+  await page.waitForTimeout(900);
+  await button(page, 'Stopp').click();
+}
+
+async function save(page: Page): Promise<void> {
+  await button(page, 'Speichern').click();
+  await expect(page).not.toHaveURL(/\/eintrag/);
+}
+
+test('acceptance 3', async ({ therapist, openAsTherapist, openAsPatient }) => {
+  const patient = await therapist.addPatient();
+  const page = await openAsTherapist('/app/material');
+  await button(page, 'Neuer Eintrag').click();
+  await field(page, 'Wort').fill('Bello');
+  await radio(page, 'Nur Herr K').click();
+  await choosePhoto(page);
+  await save(page);
+
+  await page.goto(new URL(`/app/set/${patient.id}`, page.url()).href);
+  await radio(page, 'Sprechen').click();
+  await button(page, 'Fertig').click();
+  await field(page, 'Suchen').fill('Bello');
+  await page.getByRole('checkbox', { name: /^Bello/ }).click();
+  await button(page, 'Zuweisen').click();
+  await expect(page).not.toHaveURL(/\/set\//);
+
+  const home = await openAsPatient(patient);
+  await expect(areaTile(home, 'Sprechen').getByText('1', { exact: true })).toBeVisible();
+});
+
+test("a patient's word is made with camera, microphone and all its details", async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  const patient = await therapist.addPatient({ interests: ['Imkerei'] });
+  const page = await openAsTherapist(`/app/eintrag?patientId=${patient.id}`);
+  await expect(radio(page, 'Nur Herr K')).toBeChecked();
+  await field(page, 'Wort').fill('der Rollator');
+  await field(page, 'Was zeigt das Bild?').fill('hund');
+  await expect(field(page, 'Wort')).toHaveValue('Rollator');
+  await expect(radio(page, 'der')).toBeChecked();
+  await page.getByRole('checkbox', { name: 'der Hund', exact: true }).click();
+  await expect(page.getByText('3 Silben')).toBeVisible();
+  await button(page, 'Eine Silbe mehr').click();
+  await button(page, 'Mehr Angaben').click();
+  await field(page, 'Auch richtig').fill('Gehwagen, Gehhilfe\n');
+  await page.getByRole('checkbox', { name: 'Imkerei' }).click();
+
+  await inCard(page, 'Foto', 'Kamera').click();
+  await button(page, 'Auslösen').waitFor();
+  await expectAccessible(page, 'camera');
+  await button(page, 'Auslösen').click();
+  await expect(card(page, 'Foto').locator('img')).toBeVisible();
+  await speak(inCard(page, 'Stimme', 'Aufnehmen'));
+  await button(page, 'Anhören').click();
+  await expect.poll(async () => (await soundLog(page)).started.length).toBe(1);
+  await inCard(page, 'Mundvideo', 'Aufnehmen').click();
+  await speak(page.getByRole('dialog').getByRole('button', { name: 'Aufnehmen' }));
+  await button(page, 'Ansehen').click();
+  await expect
+    .poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime))
+    .toBeGreaterThan(0);
+  await expectAccessible(page, 'own-word');
+  await save(page);
+
+  const [item] = await ownItems(therapist);
+  expect(item).toMatchObject({
+    text: 'Rollator',
+    article: 'der',
+    syllables: 4,
+    patientId: patient.id,
+    alternatives: ['Gehwagen', 'Gehhilfe'],
+    tags: ['Imkerei'],
+    relations: { broader: [(await therapist.item('Hund')).id] },
+    photoKey: expect.any(String),
+    audioKey: expect.any(String),
+    videoKey: expect.any(String),
+  });
+  if (ffmpegIsInstalled) {
+    const { bytes } = await therapist.client.call('GET', `/media/${item.videoKey}`);
+    expect(inspectRecording(bytes).streams.map(stream => stream.codec_name)).toEqual([
+      'h264',
+      'aac',
+    ]);
+  }
+});
+
+test('a text needs an owner and a question, and survives leaving, a reload and a failed save', async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  await therapist.addPatient();
+  const page = await openAsTherapist('/app/eintrag', { viewport: SIZES.phone });
+  await radio(page, 'Text').click();
+  await field(page, 'Text').fill('Anna fährt <b>ans</b> Meer.');
+  await button(page, 'Speichern').click();
+  await expect(page.getByText('für wen der Eintrag ist')).toBeVisible();
+  await expect(page.getByText('mindestens eine Ja-Nein-Frage')).toBeVisible();
+  await radio(page, 'Alle Patienten').click();
+  await button(page, 'Frage hinzufügen').click();
+  await field(page, 'Frage 1').fill('Bleibt Anna zu Hause?');
+  await radio(page, 'Nein').click();
+  await expectAccessible(page, 'own-text');
+  await button(page, 'Zurück').click();
+  await button(page, 'Weiter bearbeiten').click();
+  await page.reload();
+  await expect(field(page, 'Frage 1')).toHaveValue('Bleibt Anna zu Hause?');
+
+  await page.route(
+    '**/items',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await button(page, 'Speichern').click();
+  await expect(page.getByText('Keine Verbindung')).toBeVisible();
+  await field(page, 'Überschrift').fill('Urlaub');
+  await save(page);
+  expect(await ownItems(therapist)).toMatchObject([
+    {
+      title: 'Urlaub',
+      text: 'Anna fährt <b>ans</b> Meer.',
+      patientId: null,
+      questions: [{ prompt: 'Bleibt Anna zu Hause?', answer: false }],
+    },
+  ]);
+  await page.goto(new URL('/app/eintrag', page.url()).href);
+  await expect(field(page, 'Wort')).toHaveValue('');
+});
+
+test('a refused permission or file names its cause', async ({ therapist, openAsTherapist }) => {
+  const page = await openAsTherapist('/app/eintrag');
+  await field(page, 'Wort').fill('Bello');
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('', 'NotAllowedError'));
+  });
+  const alert = card(page, 'Foto').getByRole('alert');
+  await inCard(page, 'Foto', 'Kamera').click();
+  await expect(alert).toContainText('nicht erlaubt');
+  await choosePhoto(page, Buffer.alloc(LIMITS.photoBytes + 1));
+  await expect(alert).toContainText('zu groß');
+  await choosePhoto(page, sampleMp3(), 'audio/mpeg');
+  await expect(alert).toContainText('anderer Art');
+  await choosePhoto(page, (await samplePhoto()).subarray(0, 100));
+  await button(page, 'Speichern').click();
+  await expect(alert).toContainText('beschädigt');
+  await button(page, 'Datei verwerfen').click();
+  await expect(alert).toBeHidden();
+  await choosePhoto(page, await samplePhoto('blue', 4000, 3000));
+  await save(page);
+  expect(await ownItems(therapist)).toMatchObject([{ text: 'Bello', pictureKind: 'photo' }]);
+});
+
+test('a failed upload stays queued across a restart', async ({ therapist, openAsTherapist }) => {
+  await addItem(therapist, { text: 'Bello' });
+  const page = await openAsTherapist('/app/material');
+  await page.route(UPLOADS, route => route.abort());
+  await button(page, /^Bello/).click();
+  await choosePhoto(page);
+  await save(page);
+  await page.reload();
+  await expect(page.getByText('1 Datei ist noch nicht gesendet.')).toBeVisible();
+  await page.unroute(UPLOADS);
+  await page.goto(new URL('/app/', page.url()).href);
+  await expect.poll(async () => (await ownItems(therapist))[0].pictureKind).toBe('photo');
+});
+
+test("a library word gets the therapist's media, and the library's again", async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  const dog = await therapist.item('Hund');
+  const current = async () => (await allItems(therapist)).find(item => item.id === dog.id)!;
+  const page = await openAsTherapist('/app/material');
+  await radio(page, 'Bibliothek').click();
+  await field(page, 'Suchen').fill('hund');
+  await button(page, /^der Hund /).click();
+  await choosePhoto(page);
+  await choose(inCard(page, 'Stimme', 'Datei'), sampleMp3(), 'audio/mpeg');
+  if (ffmpegIsInstalled) {
+    const video = sampleRecording('webm', '-f lavfi -i testsrc=duration=0.5:size=64x48');
+    await choose(inCard(page, 'Mundvideo', 'Galerie'), video, 'video/webm');
+  }
+  await save(page);
+  expect((await current()).replacedMedia).toHaveLength(ffmpegIsInstalled ? 3 : 2);
+
+  await button(page, /^der Hund Von Ihnen/).click();
+  await inCard(page, 'Foto', 'Zurück zur Bibliothek').click();
+  await save(page);
+  expect(await current()).toMatchObject({
+    photoKey: dog.photoKey,
+    replacedMedia: expect.arrayContaining(['audioKey']),
+  });
+});
+
+test('a set is recorded one word after another', async ({ therapist, openAsTherapist }) => {
+  const set = await therapist.assign(await therapist.addPatient(), ['Hund', 'Katze'], {
+    area: 'speaking',
+  });
+  const page = await openAsTherapist(`/app/aufnehmen/${set.id}`);
+  for (const word of ['Hund', 'Katze']) {
+    await expect(page.getByRole('heading', { name: word })).toBeVisible();
+    await speak(button(page, 'Aufnehmen'));
+    await button(page, 'Weiter').click();
+  }
+  await expect(page.getByText('2 neue Aufnahmen')).toBeVisible();
+  await radio(page, 'Mundvideo').click();
+  await button(page, 'Überspringen').click();
+  await expectAccessible(page, 'record-set');
+  await speak(button(page, 'Aufnehmen'));
+  await button(page, 'Weiter').click();
+  await button(page, 'Fertig').click();
+  await expect
+    .poll(async () => {
+      const items = await allItems(therapist);
+      return set.itemIds.map(id => items.find(item => item.id === id)!.replacedMedia);
+    })
+    .toEqual([['audioKey'], ['audioKey', 'videoKey']]);
+});
+
+test('own items are listed, found and deleted', async ({ therapist, openAsTherapist }) => {
+  const patient = await therapist.addPatient();
+  const photoKey = (await therapist.client.upload(await samplePhoto())).body.key;
+  await therapist.assign(patient, [await addItem(therapist, { text: 'Anna', photoKey })], {
+    area: 'speaking',
+  });
+  await addItem(therapist, { text: 'Zündapp', patientId: patient.id });
+  const page = await openAsTherapist('/app/material');
+  const rows = button(page, /^(Anna|Zündapp)/);
+  await expect(rows).toHaveText([/Zündapp.*Herr K.*Foto fehlt/, /Anna.*Alle Patienten/]);
+  await expectAccessible(page, 'material');
+  await button(page, '„Anna“ löschen').click();
+  await button(page, 'Endgültig löschen').click();
+  await expect(page.getByRole('alert')).toContainText('Ein Set braucht');
+  await button(page, 'Abbrechen').click();
+  await field(page, 'Suchen').fill('ZUEND');
+  await expect(rows).toHaveCount(1);
+  await button(page, '„Zündapp“ löschen').click();
+  await button(page, 'Endgültig löschen').click();
+  await expect(page.getByText('Nichts gefunden')).toBeVisible();
+  expect(await ownItems(therapist)).toMatchObject([{ text: 'Anna' }]);
+});

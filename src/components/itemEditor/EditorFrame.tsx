@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Item } from '../../../domain/model/item';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { usePageSize } from '../../hooks/usePageSize';
+import type { TherapistScreenProps } from '../../navigation/routes';
+import { saveMedia } from '../../services/uploads/saveMedia';
+import { uploadQueue } from '../../services/uploads/uploadQueue';
+import { space } from '../../theme';
+import { ActionButton } from '../common/ActionButton';
+import { FailureNotice } from '../common/FailureNotice';
+import { Notice } from '../common/Notice';
+import { PageFrame } from '../common/PageFrame';
+import { flex } from '../common/Row';
+import type { MediaEditing } from './useMediaEditing';
+
+export const EDITOR_WIDTH = 1200;
+
+interface EditorFrameProps {
+  title: string;
+  media: MediaEditing;
+  hasTypedEdits?: boolean;
+  /** Stores all but the media. Null where the form has errors. */
+  saveItem: () => Promise<Item | null>;
+  onDiscard?: () => void;
+  above?: ReactNode;
+  /** Side by side on a wide screen. */
+  columns: [ReactNode, ReactNode];
+}
+
+/** Saves the item and then its media, and goes back unless something needs the therapist. */
+export function EditorFrame({
+  title,
+  media,
+  hasTypedEdits = false,
+  saveItem,
+  onDiscard,
+  above,
+  columns,
+}: EditorFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const { wide } = usePageSize();
+  const navigation = useNavigation<TherapistScreenProps<'ItemEditor'>['navigation']>();
+  const hasEdits = hasTypedEdits || media.hasEdits;
+  const guard = useLeaveGuard(hasEdits, onDiscard);
+  const [isSending, setIsSending] = useState(false);
+
+  const save = useMutation({
+    mutationFn: async (): Promise<'invalid' | 'refused' | 'saved'> => {
+      const item = await saveItem();
+      if (!item) {
+        return 'invalid';
+      }
+      await saveMedia(item, media.edits);
+      media.forget(media.edits);
+      const queue = uploadQueue();
+      setIsSending(true);
+      await queue.flush(item.id);
+      setIsSending(false);
+      return queue.get().some(upload => upload.itemId === item.id && upload.refusal)
+        ? 'refused'
+        : 'saved';
+    },
+  });
+
+  const { data: outcome, reset } = save;
+  useEffect(() => {
+    if (outcome === 'saved') {
+      reset();
+      // What was edited while the files were on their way has yet to be saved.
+      if (!hasEdits) {
+        navigation.goBack();
+      }
+    }
+  }, [outcome, reset, hasEdits, navigation]);
+
+  return (
+    <PageFrame
+      title={title}
+      maxWidth={EDITOR_WIDTH}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <FailureNotice error={save.error} />
+          {outcome === 'invalid' && <Notice tone="error" text={t('itemEditor.checkFields')} />}
+          {outcome === 'refused' && <Notice tone="error" text={t('itemEditor.notAllSent')} />}
+          {isSending && <Notice icon="cloud-upload" text={t('itemEditor.sendingNow')} />}
+          <ActionButton
+            label={t('common.save')}
+            icon="check"
+            busy={save.isPending}
+            disabled={media.isRecording}
+            style={wide && styles.save}
+            onPress={() => save.mutate()}
+          />
+        </>
+      }
+    >
+      {above}
+      <View style={[styles.stack, wide && styles.sideBySide]}>
+        <View style={[styles.stack, wide && flex.fill]}>{columns[0]}</View>
+        <View style={[styles.stack, wide && flex.fill]}>{columns[1]}</View>
+      </View>
+      {guard.question}
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.l },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  save: { alignSelf: 'flex-end', minWidth: 280 },
+});

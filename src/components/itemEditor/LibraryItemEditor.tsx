@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { withArticle, type Item } from '../../../domain/model/item';
+import { AppText } from '../common/AppText';
+import { EditorFrame } from './EditorFrame';
+import { useMediaEditing } from './useMediaEditing';
+
+/** The therapist's own photo, voice and mouth video on an item of the library. */
+export function LibraryItemEditor({ item }: { item: Item }): ReactElement {
+  const { t } = useTranslation();
+  const media = useMediaEditing(item);
+  return (
+    <EditorFrame
+      title={item.title ?? withArticle(item)}
+      media={media}
+      saveItem={async () => item}
+      above={<AppText variant="muted">{t('itemEditor.libraryHint')}</AppText>}
+      columns={[
+        item.type === 'text' ? <AppText>{item.text}</AppText> : media.card('photoKey'),
+        item.type === 'text'
+          ? media.card('audioKey')
+          : [media.card('audioKey'), media.card('videoKey')],
+      ]}
+    />
+  );
+}

@@ -1,0 +1,131 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isOwn } from '../../../domain/library/names';
+import type { Item, MediaField } from '../../../domain/model/item';
+import { KIND_BY_FIELD } from '../../../domain/model/media';
+import { capture } from '../../device/capture';
+import type { CapturedFile } from '../../device/types';
+import { useMediaUri } from '../../hooks/useMediaUri';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { FailureNotice } from '../common/FailureNotice';
+import { Notice } from '../common/Notice';
+import { flex, Row } from '../common/Row';
+import { CameraDialog } from './CameraDialog';
+import { MediaPreview } from './MediaPreview';
+import { RecordButton } from './RecordButton';
+import { RefusedUpload } from './UploadNotices';
+import { useRecorder } from './useRecorder';
+import { useUploads, useUploadUri } from './useUploads';
+
+interface MediaCardProps {
+  field: MediaField;
+  /** Undefined until a new item is saved. */
+  item: Item | undefined;
+  edit: CapturedFile | null | undefined;
+  onEdit: (field: MediaField, edit: CapturedFile | null | undefined) => void;
+  onRecording: (field: MediaField, isRecording: boolean) => void;
+}
+
+/** One of an item's photo, voice and mouth video: look at it, replace it, remove it. */
+export function MediaCard({
+  field,
+  item,
+  edit,
+  onEdit,
+  onRecording,
+}: MediaCardProps): ReactElement {
+  const { t } = useTranslation();
+  const kind = KIND_BY_FIELD[field];
+  const recorder = useRecorder(kind, file => {
+    recorder.close();
+    onEdit(field, file);
+  });
+  const isRecording = recorder.stage === 'recording';
+  useEffect(() => onRecording(field, isRecording), [onRecording, field, isRecording]);
+
+  const upload = useUploads().find(other => other.itemId === item?.id && other.field === field);
+  const waiting = upload?.refusal === null ? upload : undefined;
+  const key = item?.[field] ?? null;
+  const [waitingUri, savedUri] = [useUploadUri(waiting), useMediaUri(key)];
+  const uri = edit === undefined ? (waitingUri ?? savedUri) : edit?.uri;
+  const inLibrary = item !== undefined && !isOwn(item);
+  const isMine =
+    waiting !== undefined || (inLibrary ? item.replacedMedia.includes(field) : key !== null);
+  const name = t(`itemEditor.media.${kind}.name`);
+
+  function remark(): string | null {
+    if (edit === null) {
+      return t(inLibrary ? 'itemEditor.media.willBeLibrary' : 'itemEditor.media.willBeRemoved');
+    }
+    if (edit || waiting) {
+      return null;
+    }
+    if (key === null) {
+      return t(`itemEditor.media.${kind}.none`);
+    }
+    if (savedUri === null) {
+      return t('failures.unreachable');
+    }
+    return isMine ? null : t('itemEditor.media.fromLibrary');
+  }
+
+  function removeLabel(): string {
+    if (edit === null) {
+      return t('itemEditor.media.undo');
+    }
+    return t(inLibrary && !edit ? 'itemEditor.media.backToLibrary' : 'itemEditor.media.remove');
+  }
+
+  const hint = remark();
+  return (
+    <View role="group" aria-label={name}>
+      <Card title={name}>
+        {isRecording && kind === 'audio' ? (
+          <Notice tone="caution" icon="microphone" text={t('itemEditor.media.recording')} />
+        ) : (
+          <>
+            {uri ? <MediaPreview kind={kind} uri={uri} /> : null}
+            {hint !== null && <AppText variant="muted">{hint}</AppText>}
+          </>
+        )}
+        {upload && !waiting && edit === undefined && <RefusedUpload upload={upload} />}
+        {waiting && edit === undefined && (
+          <Notice tone="caution" icon="cloud-upload" text={t('itemEditor.uploads.pending')} />
+        )}
+        <FailureNotice error={recorder.error} />
+        <Row wrap>
+          <RecordButton
+            kind={kind}
+            recorder={recorder}
+            tone="soft"
+            style={flex.grow}
+            onPress={kind !== 'audio' && capture.hasLiveView ? recorder.prepare : recorder.record}
+          />
+          <ActionButton
+            label={t(`itemEditor.media.${kind}.choose`)}
+            icon={kind === 'audio' ? 'folder-music' : 'image-multiple'}
+            tone="soft"
+            disabled={isRecording}
+            style={flex.grow}
+            onPress={recorder.choose}
+          />
+          {(edit !== undefined || isMine) && (
+            <ActionButton
+              label={removeLabel()}
+              icon={edit === null || (inLibrary && !edit) ? 'undo' : 'delete'}
+              tone="plain"
+              style={flex.grow}
+              onPress={() => onEdit(field, edit === undefined ? null : undefined)}
+            />
+          )}
+        </Row>
+      </Card>
+      {kind !== 'audio' && recorder.liveView && (
+        <CameraDialog kind={kind} liveView={recorder.liveView} recorder={recorder} />
+      )}
+    </View>
+  );
+}

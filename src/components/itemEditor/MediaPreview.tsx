@@ -1,0 +1,85 @@
+import { Suspense, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MediaKind } from '../../../domain/model/media';
+import { sound } from '../../device/sound';
+import { lazyNamed } from '../../navigation/lazyNamed';
+import { takeAudioFocus } from '../../services/audio/audioFocus';
+import { ActionButton } from '../common/ActionButton';
+import { Bitmap } from '../common/Bitmap';
+import { Notice } from '../common/Notice';
+import { MediaStage } from './MediaStage';
+
+const VideoClip = lazyNamed(() => import('../common/VideoClip'), 'VideoClip');
+
+interface PlayerProps {
+  uri: string;
+  playsAtOnce?: boolean;
+  height?: number;
+}
+
+function SoundPreview({ uri, playsAtOnce = false }: PlayerProps): ReactElement {
+  const { t } = useTranslation();
+  const [state, setState] = useState(playsAtOnce ? 'playing' : 'still');
+  useEffect(() => {
+    if (state !== 'playing') {
+      return undefined;
+    }
+    let isPlaying = true;
+    takeAudioFocus(() => isPlaying && setState('still'));
+    const stop = sound.play(uri, 1, {
+      onStart: () => undefined,
+      onEnd: outcome => setState(outcome === 'failed' ? 'failed' : 'still'),
+    });
+    return () => {
+      isPlaying = false;
+      stop();
+    };
+  }, [state, uri]);
+  return (
+    <>
+      <ActionButton
+        label={t(state === 'playing' ? 'itemEditor.media.halt' : 'itemEditor.media.listen')}
+        icon={state === 'playing' ? 'stop' : 'volume-high'}
+        tone="outline"
+        onPress={() => setState(state === 'playing' ? 'still' : 'playing')}
+      />
+      {state === 'failed' && <Notice tone="caution" text={t('itemEditor.media.cannotPlay')} />}
+    </>
+  );
+}
+
+function VideoPreview({ uri, playsAtOnce, height }: PlayerProps): ReactElement {
+  const { t } = useTranslation();
+  const [playCount, setPlayCount] = useState(playsAtOnce ? 1 : 0);
+  const [hasFailed, setHasFailed] = useState(false);
+  if (hasFailed) {
+    return <Notice tone="caution" text={t('itemEditor.media.cannotPlay')} />;
+  }
+  return (
+    <>
+      <MediaStage height={height}>
+        <Suspense>
+          <VideoClip uri={uri} playCount={playCount} onError={() => setHasFailed(true)} />
+        </Suspense>
+      </MediaStage>
+      <ActionButton
+        label={t('itemEditor.media.watch')}
+        icon="play"
+        tone="outline"
+        onPress={() => setPlayCount(playCount + 1)}
+      />
+    </>
+  );
+}
+
+export function MediaPreview({ kind, ...player }: PlayerProps & { kind: MediaKind }): ReactElement {
+  if (kind === 'photo') {
+    return (
+      <MediaStage height={player.height}>
+        <Bitmap uri={player.uri} />
+      </MediaStage>
+    );
+  }
+  const Player = kind === 'audio' ? SoundPreview : VideoPreview;
+  return <Player key={player.uri} {...player} />;
+}

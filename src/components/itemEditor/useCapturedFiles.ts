@@ -1,0 +1,19 @@
+import { useEffect, useRef } from 'react';
+import { capture } from '../../device/capture';
+import { warnBeforeClosing } from '../../device/closeWarning';
+import type { CapturedFile } from '../../device/types';
+
+/**
+ * Releases each temporary file once it is no longer among `held`, or the screen is gone.
+ * They would not survive a reload, so a browser asks first.
+ */
+export function useCapturedFiles(held: (CapturedFile | null | undefined)[]): void {
+  const known = useRef<CapturedFile[]>([]);
+  useEffect(() => {
+    known.current.filter(file => !held.includes(file)).forEach(capture.release);
+    known.current = held.flatMap(file => file ?? []);
+  });
+  useEffect(() => () => known.current.splice(0).forEach(capture.release), []);
+  const holdsAny = held.some(Boolean);
+  useEffect(() => (holdsAny ? warnBeforeClosing() : undefined), [holdsAny]);
+}

@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+import { files } from '../../device/files';
+import { useObservable } from '../../hooks/useObservable';
+import { currentUser } from '../../services/account/currentUser';
+import { uploadQueue } from '../../services/uploads/uploadQueue';
+import type { Upload } from '../../services/uploads/uploadRecords';
+
+export function useUploads(): Upload[] {
+  return useObservable(uploadQueue());
+}
+
+/** Where a waiting file can be played from. */
+export function useUploadUri(upload: Upload | undefined): string | null {
+  const fileName = upload?.fileName;
+  const [found, setFound] = useState<{ fileName: string; uri: string | null } | null>(null);
+  useEffect(() => {
+    if (fileName) {
+      files
+        .uriOf(currentUser().uploadFolder, fileName)
+        .then(uri => setFound({ fileName, uri }))
+        .catch(() => undefined);
+    }
+  }, [fileName]);
+  return found && found.fileName === fileName ? found.uri : null;
+}

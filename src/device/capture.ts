@@ -1,0 +1,136 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import { PermissionsAndroid, Platform } from 'react-native';
+import RNFS from 'react-native-fs';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type ImagePickerResponse,
+} from 'react-native-image-picker';
+import { createSound } from 'react-native-nitro-sound';
+import { v4 as randomUuid } from 'uuid';
+import { LIMITS } from '../../domain/limits';
+import { Failure } from '../services/failure';
+import { copyIntoFolder } from './files';
+import type { Capture, CapturedFile, Recorder } from './types';
+
+const pathOf = (uri: string): string => decodeURIComponent(uri.replace(/^file:\/\//, ''));
+
+async function describe(uri: string, mimeType: string | null | undefined): Promise<CapturedFile> {
+  const { size } = await RNFS.stat(pathOf(uri));
+  return { uri, mimeType: mimeType || 'application/octet-stream', size: Number(size) };
+}
+
+function removeTemporary(uri: string): void {
+  RNFS.unlink(pathOf(uri)).catch(() => undefined);
+}
+
+async function fromPicker({
+  errorCode,
+  assets,
+}: ImagePickerResponse): Promise<CapturedFile | null> {
+  if (errorCode === 'permission') {
+    throw new Failure('permission_refused');
+  }
+  if (errorCode) {
+    throw new Failure(errorCode === 'camera_unavailable' ? 'capture_unavailable' : 'unknown');
+  }
+  const [asset] = assets ?? [];
+  return asset?.uri ? describe(asset.uri, asset.type) : null;
+}
+
+function cameraApp(mediaType: 'photo' | 'video'): Recorder {
+  return {
+    liveView: null,
+    record: () =>
+      launchCamera({
+        mediaType,
+        cameraType: mediaType === 'video' ? 'front' : 'back',
+        durationLimit: LIMITS.recordingSeconds,
+      }).then(fromPicker),
+    stop: () => undefined,
+    close: () => undefined,
+  };
+}
+
+async function openMicrophone(): Promise<Recorder> {
+  // On iOS the recorder asks by itself.
+  if (
+    Platform.OS === 'android' &&
+    (await PermissionsAndroid.request('android.permission.RECORD_AUDIO')) !== 'granted'
+  ) {
+    throw new Failure('permission_refused');
+  }
+  const recorder = createSound();
+  let end: (isWanted: boolean) => void = () => undefined;
+
+  async function record(): Promise<CapturedFile | null> {
+    const ended = new Promise<boolean>(resolve => (end = resolve));
+    // The recorder's own default is a folder that iOS backs up.
+    const path = `${RNFS.CachesDirectoryPath}/${randomUuid()}.m4a`;
+    const limit = setTimeout(() => end(true), LIMITS.recordingSeconds * 1000);
+    try {
+      await recorder.startRecorder(path);
+      const isWanted = await ended;
+      const uri = await recorder.stopRecorder();
+      if (isWanted) {
+        return await describe(uri, 'audio/mp4');
+      }
+      removeTemporary(uri);
+      return null;
+    } catch (error) {
+      removeTemporary(path);
+      throw new Failure(
+        /permission/i.test(String(error)) ? 'permission_refused' : 'capture_unavailable',
+      );
+    } finally {
+      clearTimeout(limit);
+    }
+  }
+
+  return { liveView: null, record, stop: () => end(true), close: () => end(false) };
+}
+
+async function chooseSound(): Promise<CapturedFile | null> {
+  try {
+    const [{ uri, name, type }] = await pick({ type: types.audio });
+    const [copy] = await keepLocalCopy({
+      files: [{ uri, fileName: name ?? 'sound' }],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status === 'error') {
+      throw new Failure('storage');
+    }
+    return await describe(copy.localUri, type);
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+export const capture: Capture = {
+  hasLiveView: false,
+  open: async kind => (kind === 'audio' ? openMicrophone() : cameraApp(kind)),
+  choose: kind =>
+    kind === 'audio'
+      ? chooseSound()
+      : // "compatible" turns HEIC into JPEG.
+        launchImageLibrary({ mediaType: kind, assetRepresentationMode: 'compatible' }).then(
+          fromPicker,
+        ),
+  keep: (file, folder, name) => copyIntoFolder(pathOf(file.uri), folder, name),
+  release: file => removeTemporary(file.uri),
+  async toForm({ uri, mimeType }) {
+    const form = new FormData();
+    // React Native streams a part that is given by its address.
+    form.append('file', { uri, type: mimeType, name: 'upload' } as unknown as Blob);
+    return form;
+  },
+};

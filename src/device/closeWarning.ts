@@ -1,0 +1,4 @@
+/** Has a browser ask before the page is closed or reloaded, until the returned function is called. */
+export function warnBeforeClosing(): () => void {
+  return () => undefined;
+}

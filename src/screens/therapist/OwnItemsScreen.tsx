@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { searchLibrary, searchOwnItems } from '../../../domain/library/material';
+import type { Item } from '../../../domain/model/item';
+import { ActionButton } from '../../components/common/ActionButton';
+import { AppText } from '../../components/common/AppText';
+import { Chip } from '../../components/common/Chip';
+import { Loaded } from '../../components/common/Loaded';
+import { NothingYet } from '../../components/common/NothingYet';
+import { PageFrame } from '../../components/common/PageFrame';
+import { RoundBadge } from '../../components/common/RoundBadge';
+import { flex, Row } from '../../components/common/Row';
+import { TextField } from '../../components/common/TextField';
+import { DeleteItemDialog } from '../../components/itemEditor/DeleteItemDialog';
+import { MaterialRow } from '../../components/itemEditor/MaterialRow';
+import { UploadNotices } from '../../components/itemEditor/UploadNotices';
+import { usePageSize } from '../../hooks/usePageSize';
+import { useToday } from '../../hooks/useToday';
+import type { TherapistScreenProps } from '../../navigation/routes';
+import { itemIndexQuery } from '../../services/items';
+import { patientsQuery } from '../../services/patients';
+import { space } from '../../theme';
+
+const SOURCES = ['own', 'library'] as const;
+const SEARCHES = { own: searchOwnItems, library: searchLibrary };
+const PAGE_WIDTH = 1200;
+const NARROWEST_CARD = 380;
+
+export function OwnItemsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { wide, width } = usePageSize();
+  const navigation = useNavigation<TherapistScreenProps<'TherapistTabs'>['navigation']>();
+  const index = useQuery(itemIndexQuery);
+  const patients = useQuery(patientsQuery(useToday()));
+  const [source, setSource] = useState<(typeof SOURCES)[number]>('own');
+  const [typed, setTyped] = useState('');
+  const [doomed, setDoomed] = useState<Item | null>(null);
+  const query = useDeferredValue(typed);
+  const items = useMemo(
+    () => (index.data ? SEARCHES[source](query, index.data) : []),
+    [index.data, query, source],
+  );
+  const open = useCallback(
+    (item: Item) => navigation.navigate('ItemEditor', { itemId: item.id }),
+    [navigation],
+  );
+  const columns = Math.max(1, Math.floor(Math.min(width, PAGE_WIDTH) / NARROWEST_CARD));
+
+  const nothing =
+    query.trim() === '' ? (
+      <NothingYet
+        picture={<RoundBadge icon="image-plus" size={96} />}
+        title={t('itemEditor.material.empty')}
+        hint={t('itemEditor.material.emptyHint')}
+      />
+    ) : (
+      <AppText variant="muted" role="status">
+        {t('itemEditor.material.noMatch')}
+      </AppText>
+    );
+
+  return (
+    <PageFrame
+      title={t('itemEditor.material.title')}
+      maxWidth={PAGE_WIDTH}
+      scrolls={false}
+      aboveTabs
+      action={
+        <ActionButton
+          label={t('itemEditor.material.add')}
+          icon="plus"
+          iconOnly={!wide}
+          onPress={() => navigation.navigate('ItemEditor')}
+        />
+      }
+    >
+      <View style={[styles.stack, wide && styles.sideBySide]}>
+        <Row wrap role="radiogroup" aria-label={t('itemEditor.material.source')}>
+          {SOURCES.map(value => (
+            <Chip
+              key={value}
+              role="radio"
+              label={t(`itemEditor.material.${value}`)}
+              selected={value === source}
+              onPress={() => setSource(value)}
+            />
+          ))}
+        </Row>
+        <View style={wide && flex.fill}>
+          <TextField
+            label={t('itemEditor.material.search')}
+            placeholder={t('itemEditor.material.search')}
+            hideLabel
+            icon="magnify"
+            autoCorrect={false}
+            value={typed}
+            onChangeText={setTyped}
+          />
+        </View>
+      </View>
+      <Loaded query={index}>
+        {loaded => (
+          <FlatList
+            key={columns}
+            data={items}
+            numColumns={columns}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            style={styles.list}
+            contentContainerStyle={flex.grow}
+            ListHeaderComponent={<UploadNotices index={loaded} />}
+            ListHeaderComponentStyle={styles.notices}
+            ListEmptyComponent={nothing}
+            renderItem={({ item }) => (
+              <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+                <MaterialRow
+                  item={item}
+                  pseudonym={patients.data?.find(({ id }) => id === item.patientId)?.pseudonym}
+                  onOpen={open}
+                  onDelete={setDoomed}
+                />
+              </View>
+            )}
+          />
+        )}
+      </Loaded>
+      {doomed && <DeleteItemDialog item={doomed} onClose={() => setDoomed(null)} />}
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.m },
+  sideBySide: { flexDirection: 'row' },
+  list: { marginHorizontal: -space.s, marginTop: -space.s },
+  notices: { gap: space.s, padding: space.xs, paddingHorizontal: space.s },
+  cell: { paddingHorizontal: space.s, paddingVertical: space.s },
+});
