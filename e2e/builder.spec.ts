@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
+import { samplePhoto } from '../backend/media/testing/sampleFiles';
 import type { Patient } from '../domain/model/patient';
 import type { PracticeSet, SetFeed } from '../domain/model/practiceSet';
 import { button, SIZES } from './support/device';
@@ -219,4 +220,83 @@ test('pasted words wait for a picture and stay with their patient', async ({
   await page.goto(new URL(pathOf(patient, set), page.url()).href);
   await leaveBy(page, more(page, 'Archivieren'));
   expect((await setsOf(therapist, patient))[0].status).toBe('archived');
+});
+
+test('a finger drags by the handle and scrolls elsewhere', async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  const patient = await therapist.addPatient();
+  const words = ['Apfel', 'Hund', 'Haus', 'Brot', 'Käse', 'Affe', 'Adler', 'Ampel'];
+  const set = await therapist.assign(patient, words, { area: 'speaking' });
+  const page = await openAsTherapist(pathOf(patient, set), {
+    viewport: SIZES.phone,
+    hasTouch: true,
+  });
+  const browser = await page.context().newCDPSession(page);
+  const swipe = async (x: number, from: number, to: number): Promise<void> => {
+    for (let step = 0; step <= 12; step++) {
+      await browser.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [{ x, y: from + ((to - from) * step) / 12 }],
+      });
+    }
+    await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  };
+  const handles = page.getByTestId('drag-handle');
+  const first = (await handles.nth(0).boundingBox())!;
+  const second = (await handles.nth(1).boundingBox())!;
+  await swipe(first.x + 40, first.y + first.height / 2, second.y + second.height - 10);
+  await expectOrder(page, ['Hund', 'Apfel', 'Haus']);
+  await swipe(220, 680, 340);
+  await expect(row(page, 'Hund')).not.toBeInViewport();
+});
+
+async function addPhoto(page: Page): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await page
+    .getByRole('group', { name: 'Foto', exact: true })
+    .getByRole('button', { name: 'Galerie' })
+    .click();
+  await (
+    await chooser
+  ).setFiles({ name: 'Foto.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() });
+  await button(page, 'Speichern').click();
+}
+
+test('own items join the open set, and the set can be recorded', async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  const patient = await therapist.addPatient();
+  const waiting = await therapist.client.ok('POST', '/items', {
+    type: 'word',
+    text: 'Bello',
+    patientId: patient.id,
+  });
+  const set = await therapist.assign(patient, ['Apfel'], {
+    area: 'understanding',
+    waitingItemIds: [waiting.id],
+  });
+  const page = await openAsTherapist(pathOf(patient, set));
+  await pick(page, 'Brot');
+  await button(page, 'Bello: Bild hinzufügen').click();
+  await addPhoto(page);
+  await expect(row(page, 'Bello')).toContainText('Einziges Foto unter Zeichnungen');
+
+  await more(page, 'Eigenen Eintrag anlegen');
+  await page.getByRole('textbox', { name: 'Wort', exact: true }).fill('Gisela');
+  await addPhoto(page);
+  await expect(row(page, 'Gisela')).toBeVisible();
+  await expect(button(page, 'Gisela: Bild hinzufügen')).toBeHidden();
+  await expectOrder(page, ['Apfel', 'Bello', 'Brot', 'Gisela']);
+
+  await row(page, 'Apfel').click();
+  await button(page, 'Foto, Stimme, Video').click();
+  await expect(page).toHaveURL(new RegExp(`/eintrag/${set.itemIds[0]}`));
+  await button(page, 'Zurück').click();
+  await more(page, 'Speichern und Set aufnehmen');
+  await expect(page).toHaveURL(new RegExp(`/aufnehmen/${set.id}`));
+  const [saved] = await setsOf(therapist, patient);
+  expect([saved.itemIds.length, saved.waitingItemIds]).toEqual([4, []]);
 });

@@ -31,3 +31,13 @@ body {
 [tabindex='-1']:focus {
   outline: none;
 }
+
+/* The gesture library turns touch scrolling off for a whole list; only its handles should. */
+[data-testid='drag-list'] {
+  touch-action: pan-y !important;
+}
+
+[data-testid='drag-handle'] {
+  touch-action: none;
+  cursor: grab;
+}

@@ -9,6 +9,7 @@ import { areaLook, space } from '../../theme';
 import { ActionButton } from '../common/ActionButton';
 import { Chip } from '../common/Chip';
 import { flex, Row } from '../common/Row';
+import { ROOMY_FROM } from './SetPane';
 
 export const BUILDER_WIDTH = 1500;
 const WIDEST_SET = 580;
@@ -36,7 +37,9 @@ export function BuilderPanes({
   const summary = [
     t(`areas.${draft.area}`),
     t('builder.settings.summary', { level: draft.difficulty }),
-    isPictureChoice(draft.area) && t('builder.settings.choices', { count: draft.distractors + 1 }),
+    isPictureChoice(draft.area) &&
+      setWidth >= ROOMY_FROM &&
+      t('builder.settings.choices', { count: draft.distractors + 1 }),
   ];
 
   return (

@@ -107,14 +107,15 @@ export function LibraryPane({
         keyExtractor={(_, position) => String(position)}
         initialNumToRender={FIRST_ROWS}
         maxToRenderPerBatch={FIRST_ROWS}
-        windowSize={2}
+        windowSize={1.5}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={nothingFound}
         renderItem={({ item: row }) => (
           <View style={styles.row}>
-            {row.map(item => (
+            {row.map((item, place) => (
               <LibraryTile
-                key={item.id}
+                // Keyed by place, a keystroke refills the tiles and need not rebuild them.
+                key={place}
                 item={item}
                 area={draft.area}
                 width={tileWidth(item, fontScale)}

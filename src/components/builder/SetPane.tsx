@@ -28,7 +28,7 @@ import { SetRow, type RowAction } from './SetRow';
 import type { ItemActions } from './useItemActions';
 import type { SetEditor } from './useSetEditor';
 
-const ROOMY_FROM = 440;
+export const ROOMY_FROM = 440;
 /** Lets the new rows be measured first. */
 const SCROLL_DELAY_MS = 150;
 
@@ -113,6 +113,7 @@ export function SetPane({
       )}
       <ReorderableList
         ref={list}
+        testID="drag-list"
         data={items}
         keyExtractor={item => item.id}
         initialNumToRender={LIMITS.setItems}

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { itemLabel, type Item } from '../../../domain/model/item';
 import { corner, palette, space, TOUCH_SIZE } from '../../theme';
@@ -23,21 +23,13 @@ interface SetRowProps {
   onAction: (action: RowAction, item: Item) => void;
 }
 
-// A browser would otherwise scroll the list under a finger that drags.
-const HOLDS_TOUCH = { touchAction: 'none', cursor: 'grab' } as unknown as ViewStyle;
-
 function Entry({ item, note, isWarning, isWaiting, roomy, onAction }: SetRowProps): ReactElement {
   const { t } = useTranslation();
   const drag = useReorderableDrag();
   const text = itemLabel(item);
   return (
     <View style={styles.row}>
-      <View
-        testID="drag-handle"
-        onPointerDown={drag}
-        onTouchStart={drag}
-        style={[styles.handle, HOLDS_TOUCH]}
-      >
+      <View testID="drag-handle" onPointerDown={drag} onTouchStart={drag} style={styles.handle}>
         <Icon name="drag-vertical" size={24} color={palette.mutedInk} />
         <View style={styles.picture}>
           {item.type === 'text' && item.photoKey === null ? (

@@ -11,7 +11,8 @@ export function reasonText({ source, interest, frequencyBand, syllables, effort 
     source !== 'interest' && i18next.t(`builder.reason.${source}`),
     interest,
     effort ? i18next.t(`builder.reason.effort.${effort}`) : frequencyText(frequencyBand),
-    syllables !== null && i18next.t('common.syllables', { count: syllables }),
+    syllables !== null &&
+      i18next.t('common.syllables', { count: syllables }).replace(' ', '\u00A0'),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../domain/limits';
 import { itemLabel, type Item } from '../../../domain/model/item';
@@ -11,6 +11,7 @@ import { itemHistoryQuery } from '../../services/itemHistory';
 import type { SetEditor } from './useSetEditor';
 
 const PROPOSED = { first: 10, more: 5 };
+const UNDO_OFFERED_MS = 12_000;
 
 export interface Remark {
   text: string;
@@ -44,6 +45,14 @@ export function useItemActions({ draft, edit, patient, index }: SetEditor): Item
   const isFull = ids.length >= LIMITS.setItems;
   const warn = (text: string): void => setRemark({ text, tone: 'caution' });
   const fullText = t('builder.full', { most: LIMITS.setItems });
+
+  // The lists need the room back; a warning stays until the next action.
+  useEffect(() => {
+    if (remark?.undo) {
+      const timer = setTimeout(() => setRemark(null), UNDO_OFFERED_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [remark]);
 
   function setIds(next: string[], text?: string): void {
     edit({ ids: next });

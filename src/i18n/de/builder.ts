@@ -14,7 +14,7 @@ export const builder = {
   views: { library: 'Bibliothek', set: 'Set ({{count}})' },
   drawings:
     'Die Bibliothek zeigt Zeichnungen. Für ein Foto tippen Sie einen Eintrag im Set an. Ganze Fotosammlungen spielt ein, wer Ihren Server betreibt.',
-  size: '{{count}} von {{most}}',
+  size: '{{count}}/{{most}}',
   full: 'Das Set ist voll: höchstens {{most}} Einträge.',
   needsItem: 'Das Set braucht mindestens einen Eintrag, der sich üben lässt.',
   restored: 'Ihre nicht gespeicherten Änderungen sind wieder da.',
@@ -78,7 +78,7 @@ export const builder = {
   frequency: {
     band1: 'sehr selten',
     band2: 'selten',
-    band3: 'mittelhäufig',
+    band3: 'geläufig',
     band4: 'häufig',
     band5: 'sehr häufig',
   },
