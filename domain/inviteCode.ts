@@ -22,3 +22,8 @@ export function inviteLink(serverAddress: string, code: string): string {
 export function codeOfInviteLink(link: string): string | null {
   return /#code=(\w+)/.exec(link)?.[1] ?? null;
 }
+
+/** No other device can reach such an address, so a QR code of it would mislead. */
+export function isLoopbackAddress(serverAddress: string): boolean {
+  return /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])(:\d+)?$/.test(serverAddress);
+}

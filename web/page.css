@@ -41,3 +41,29 @@ body {
   touch-action: none;
   cursor: grab;
 }
+
+@media print {
+  html,
+  body {
+    height: auto;
+    overflow: visible;
+    background: white;
+    print-color-adjust: exact;
+  }
+
+  body:has(#print-copy) #root,
+  #print-copy button {
+    display: none;
+  }
+
+  #print-copy {
+    display: block;
+    zoom: 0.7;
+  }
+
+  #print-copy > * {
+    margin-bottom: 16px;
+    break-inside: avoid;
+    box-shadow: none;
+  }
+}

@@ -118,3 +118,8 @@ export interface Capture {
   /** A multipart body with the file in the field `file`. */
   toForm(file: CapturedFile): Promise<FormData>;
 }
+
+export interface Printer {
+  /** A browser prints the screen's part with the id `printable`; a phone shares the `summary`. */
+  print(summary: string): void;
+}

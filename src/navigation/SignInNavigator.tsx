@@ -1,9 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { serverAddress as storedAddress } from '../device/serverAddress';
+import { useObservable } from '../hooks/useObservable';
 import { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
 import type { SignOutCause } from '../services/account/accountState';
-import { takeLinkedCode } from '../services/account/linkedCode';
+import { linkedCode } from '../services/account/linkedCode';
 import { lazyNamed } from './lazyNamed';
 import { RoleNavigation, STACK_OPTIONS, suspendedScreen } from './RoleNavigation';
 import { SIGN_IN_PATHS, type SignInRoutes } from './routes';
@@ -27,18 +28,18 @@ interface SignInNavigatorProps {
 }
 
 export function SignInNavigator({ serverAddress, cause }: SignInNavigatorProps): ReactElement {
-  const [linkedCode, setLinkedCode] = useState(takeLinkedCode);
+  const code = useObservable(linkedCode);
   const [changingServer, setChangingServer] = useState(false);
 
   if (serverAddress === null || changingServer) {
     return <ServerAddressScreen current={serverAddress} onDone={() => setChangingServer(false)} />;
   }
-  if (linkedCode) {
+  if (code) {
     return (
       <InviteEntry
         serverAddress={serverAddress}
-        linkedCode={linkedCode}
-        onBack={() => setLinkedCode(null)}
+        linkedCode={code}
+        onBack={() => linkedCode.set(null)}
       />
     );
   }

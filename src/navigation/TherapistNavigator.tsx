@@ -1,12 +1,17 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { IdleSignOut } from '../components/account/IdleSignOut';
+import { PatientFormScreen } from '../screens/therapist/PatientFormScreen';
+import { StarterProgrammeScreen } from '../screens/therapist/StarterProgrammeScreen';
+import { InviteScreen } from '../screens/therapist/InviteScreen';
+import { PatientDetailScreen } from '../screens/therapist/PatientDetailScreen';
 import { SourcesScreen } from '../screens/SourcesScreen';
 import type { SignedInUser } from '../services/account/signedInUser';
 import { uploadQueue } from '../services/uploads/uploadQueue';
 import { lazyNamed } from './lazyNamed';
 import { RoleNavigation, STACK_OPTIONS, suspendedScreen } from './RoleNavigation';
 import { THERAPIST_PATHS, THERAPIST_TAB_PATHS, type TherapistRoutes } from './routes';
+import { TherapistTabs } from './TherapistTabs';
 
 const SetBuilderScreen = lazyNamed(
   () => import('../screens/therapist/SetBuilderScreen'),
@@ -38,6 +43,11 @@ export function TherapistNavigator({ user }: TherapistNavigatorProps): ReactElem
     <IdleSignOut user={user}>
       <RoleNavigation firstScreen="TherapistTabs" paths={PATHS}>
         <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={suspendedScreen}>
+          <Stack.Screen name="TherapistTabs" component={TherapistTabs} />
+          <Stack.Screen name="PatientForm" component={PatientFormScreen} />
+          <Stack.Screen name="StarterProgramme" component={StarterProgrammeScreen} />
+          <Stack.Screen name="Invite" component={InviteScreen} />
+          <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
           <Stack.Screen name="Sources" component={SourcesScreen} />
           <Stack.Screen name="SetBuilder" component={SetBuilderScreen} />
           <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />

@@ -1,6 +1,8 @@
 import { type UseQueryOptions } from '@tanstack/react-query';
-import type { Patient, PatientOverview } from '../../domain/model/patient';
+import type { Invite, PairedDevice, Patient, PatientOverview } from '../../domain/model/patient';
+import type { PatientInput } from '../../domain/schemas/patient';
 import { api } from './account/currentUser';
+import { queryClient } from './queryClient';
 
 export function patientQuery(patientId: string): UseQueryOptions<Patient> {
   return {
@@ -16,4 +18,48 @@ export function patientsQuery(today: string): UseQueryOptions<PatientOverview[]>
       (await api().get<{ patients: PatientOverview[] }>('/patients', { params: { today } })).data
         .patients,
   };
+}
+
+export function devicesQuery(patientId: string): UseQueryOptions<PairedDevice[]> {
+  return {
+    queryKey: ['patients', patientId, 'devices'],
+    queryFn: async () =>
+      (await api().get<{ devices: PairedDevice[] }>(`/patients/${patientId}/devices`)).data.devices,
+  };
+}
+
+/** The code that the server has just made. It lives in memory, and only until it has been shown. */
+export function freshInviteQuery(patientId: string): UseQueryOptions<Invite | null> {
+  return { queryKey: ['freshInvite', patientId], queryFn: () => null, staleTime: Infinity };
+}
+
+export function holdFreshInvite(patientId: string, invite: Invite | null): void {
+  queryClient.setQueryData(freshInviteQuery(patientId).queryKey, invite);
+}
+
+function refreshPatients(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['patients'] });
+}
+
+export async function createPatient(input: PatientInput): Promise<Patient> {
+  const { data: patient } = await api().post<Patient>('/patients', input);
+  const { id, inviteCode, inviteExpiresAt } = patient;
+  holdFreshInvite(id, inviteCode && inviteExpiresAt ? { inviteCode, inviteExpiresAt } : null);
+  void refreshPatients();
+  return patient;
+}
+
+export async function changePatient(patientId: string, input: PatientInput): Promise<Patient> {
+  const { data } = await api().patch<Patient>(`/patients/${patientId}`, input);
+  await refreshPatients();
+  return data;
+}
+
+export async function renewInvite(patientId: string): Promise<void> {
+  holdFreshInvite(patientId, (await api().post<Invite>(`/patients/${patientId}/invite`, {})).data);
+}
+
+export async function signOutDevice(patientId: string, deviceId: string): Promise<void> {
+  await api().delete(`/patients/${patientId}/devices/${deviceId}`);
+  await refreshPatients();
 }

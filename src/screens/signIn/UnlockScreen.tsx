@@ -11,7 +11,7 @@ import { unlock } from '../../device/unlock';
 import { lazyNamed } from '../../navigation/lazyNamed';
 import { unlockAccount } from '../../services/account/account';
 import { checkPin, readAppLock } from '../../services/account/appLock';
-import { takeLinkedCode } from '../../services/account/linkedCode';
+import { linkedCode } from '../../services/account/linkedCode';
 import type { SignedInUser } from '../../services/account/signedInUser';
 
 const InviteEntry = lazyNamed(() => import('../../components/signIn/InviteEntry'), 'InviteEntry');
@@ -22,8 +22,7 @@ interface UnlockScreenProps {
 
 export function UnlockScreen({ user }: UnlockScreenProps): ReactElement {
   const { t } = useTranslation();
-  const [linkedCode] = useState(takeLinkedCode);
-  const [enteringCode, setEnteringCode] = useState(linkedCode !== null);
+  const [enteringCode, setEnteringCode] = useState(linkedCode.get() !== null);
   const { data: lock } = useQuery({
     queryKey: ['appLock'],
     queryFn: () => readAppLock(user),
@@ -44,7 +43,7 @@ export function UnlockScreen({ user }: UnlockScreenProps): ReactElement {
     return (
       <InviteEntry
         serverAddress={user.serverAddress}
-        linkedCode={linkedCode}
+        linkedCode={linkedCode.get()}
         onBack={() => setEnteringCode(false)}
       />
     );

@@ -1,11 +1,6 @@
 import { codeOfInviteLink } from '../../../domain/inviteCode';
 import { launchLink } from '../../device/launchLink';
+import { createObservable } from '../observable';
 
-let code = codeOfInviteLink(launchLink.fragment);
-
-/** The code of the invite link that opened the app; only the first caller gets it. */
-export function takeLinkedCode(): string | null {
-  const taken = code;
-  code = null;
-  return taken;
-}
+/** The code of the invite link that opened the app, until it is used or turned down. */
+export const linkedCode = createObservable(codeOfInviteLink(launchLink.fragment));

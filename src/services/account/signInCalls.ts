@@ -4,6 +4,7 @@ import { serverAddress as storedAddress } from '../../device/serverAddress';
 import { Failure } from '../failure';
 import { createOpenClient } from '../http/client';
 import { acceptSignIn, deviceId, showWelcome } from './account';
+import { linkedCode } from './linkedCode';
 
 export async function requestEmailCode(serverAddress: string, email: string): Promise<void> {
   await createOpenClient(serverAddress).post('/auth/therapist/code', { email });
@@ -32,6 +33,7 @@ export async function redeemInvite(serverAddress: string, inviteCode: string): P
     },
   );
   await acceptSignIn(data, serverAddress, true);
+  linkedCode.set(null);
 }
 
 /** Keeps the address only if one of our servers answers there. */

@@ -1,0 +1,9 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+export function dateText(moment: Date | string | number): string {
+  return lightFormat(moment, 'dd.MM.yyyy');
+}
+
+export function shortDateText(moment: Date): string {
+  return lightFormat(moment, 'd.M.');
+}

@@ -1,0 +1,80 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { inviteLink, isLoopbackAddress } from '../../../domain/inviteCode';
+import { ActionButton } from '../../components/common/ActionButton';
+import { FailureNotice } from '../../components/common/FailureNotice';
+import { Notice } from '../../components/common/Notice';
+import { PageFrame } from '../../components/common/PageFrame';
+import { flex, Row } from '../../components/common/Row';
+import { TextField } from '../../components/common/TextField';
+import { InviteSheet } from '../../components/patients/InviteSheet';
+import { WithPatient } from '../../components/patients/WithPatient';
+import { printer } from '../../device/printer';
+import type { TherapistScreenProps } from '../../navigation/routes';
+import { currentUser } from '../../services/account/currentUser';
+import { freshInviteQuery, holdFreshInvite, renewInvite } from '../../services/patients';
+
+const PRINT_LOOK =
+  Platform.OS === 'web'
+    ? ({ label: 'print', icon: 'printer' } as const)
+    : ({ label: 'share', icon: 'share-variant' } as const);
+
+export function InviteScreen({ navigation, route }: TherapistScreenProps<'Invite'>): ReactElement {
+  const { t } = useTranslation();
+  const { patientId } = route.params;
+  const { serverAddress } = currentUser();
+  const { data: invite } = useQuery(freshInviteQuery(patientId));
+  const renew = useMutation({ mutationFn: () => renewInvite(patientId) });
+  useEffect(() => () => holdFreshInvite(patientId, null), [patientId]);
+  const link = invite ? inviteLink(serverAddress, invite.inviteCode) : '';
+
+  const footer = (
+    <Row>
+      {invite && (
+        <ActionButton
+          label={t(`therapist.invite.${PRINT_LOOK.label}`)}
+          icon={PRINT_LOOK.icon}
+          tone="soft"
+          style={flex.fill}
+          onPress={() => printer.print(link)}
+        />
+      )}
+      <ActionButton
+        label={t('therapist.invite.done')}
+        icon="check"
+        style={flex.fill}
+        onPress={() => navigation.popTo('PatientDetail', { patientId })}
+      />
+    </Row>
+  );
+  return (
+    <WithPatient patientId={patientId}>
+      {({ pseudonym }) => (
+        <PageFrame
+          title={t('therapist.invite.title', { pseudonym })}
+          maxWidth={800}
+          footer={footer}
+        >
+          {invite && <InviteSheet invite={invite} serverAddress={serverAddress} />}
+          <Notice text={t(invite ? 'therapist.invite.once' : 'therapist.invite.none')} />
+          {invite && (
+            <TextField label={t('therapist.invite.link')} value={link} readOnly selectTextOnFocus />
+          )}
+          {isLoopbackAddress(serverAddress) && (
+            <Notice tone="caution" text={t('therapist.invite.localOnly')} />
+          )}
+          <FailureNotice error={renew.error} />
+          <ActionButton
+            label={t('therapist.invite.renew')}
+            icon="refresh"
+            tone="outline"
+            busy={renew.isPending}
+            onPress={renew.mutate}
+          />
+        </PageFrame>
+      )}
+    </WithPatient>
+  );
+}

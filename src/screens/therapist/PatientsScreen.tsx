@@ -1,0 +1,81 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { foldText } from '../../../domain/language/spelling';
+import { ActionButton } from '../../components/common/ActionButton';
+import { Loaded } from '../../components/common/Loaded';
+import { NothingYet } from '../../components/common/NothingYet';
+import { Notice } from '../../components/common/Notice';
+import { PageFrame } from '../../components/common/PageFrame';
+import { RoundBadge } from '../../components/common/RoundBadge';
+import { TextField } from '../../components/common/TextField';
+import { PatientCard } from '../../components/patients/PatientCard';
+import { useTherapistNavigation } from '../../hooks/useTherapistNavigation';
+import { useToday } from '../../hooks/useToday';
+import { patientsQuery } from '../../services/patients';
+import { space } from '../../theme';
+
+const SEARCH_FROM = 8;
+
+export function PatientsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useTherapistNavigation();
+  const [search, setSearch] = useState('');
+  // Fetched anew whenever the list comes back into view.
+  const patients = useQuery({ ...patientsQuery(useToday()), subscribed: useIsFocused() });
+  return (
+    <PageFrame
+      title={t('therapist.tabs.Patients')}
+      aboveTabs
+      scrolls={false}
+      footer={
+        <ActionButton
+          label={t('therapist.list.add')}
+          icon="account-plus"
+          onPress={() => navigation.navigate('PatientForm')}
+        />
+      }
+    >
+      <Loaded query={patients}>
+        {all =>
+          all.length === 0 ? (
+            <NothingYet
+              picture={<RoundBadge icon="account-plus" size={128} />}
+              title={t('therapist.list.emptyTitle')}
+              hint={t('therapist.list.emptyHint')}
+            />
+          ) : (
+            <>
+              {(all.length >= SEARCH_FROM || search !== '') && (
+                <TextField
+                  label={t('therapist.list.search')}
+                  hideLabel
+                  placeholder={t('therapist.list.search')}
+                  icon="magnify"
+                  value={search}
+                  onChangeText={setSearch}
+                />
+              )}
+              <FlatList
+                data={all.filter(({ pseudonym }) => foldText(pseudonym).includes(foldText(search)))}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.list}
+                ListEmptyComponent={<Notice text={t('therapist.list.noMatch')} />}
+                renderItem={({ item }) => (
+                  <PatientCard
+                    patient={item}
+                    onPress={() => navigation.navigate('PatientDetail', { patientId: item.id })}
+                  />
+                )}
+              />
+            </>
+          )
+        }
+      </Loaded>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.m, padding: space.xs } });

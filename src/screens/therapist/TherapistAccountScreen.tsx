@@ -1,0 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SignOutButton } from '../../components/account/SignOutButton';
+import { ActionButton } from '../../components/common/ActionButton';
+import { Loaded } from '../../components/common/Loaded';
+import { PageFrame } from '../../components/common/PageFrame';
+import { ProfileForm } from '../../components/patients/ProfileForm';
+import { useTherapistNavigation } from '../../hooks/useTherapistNavigation';
+import { profileQuery } from '../../services/profile';
+
+export function TherapistAccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useTherapistNavigation();
+  const profile = useQuery(profileQuery);
+  return (
+    <PageFrame title={t('therapist.tabs.TherapistAccount')} aboveTabs>
+      <Loaded query={profile}>{loaded => <ProfileForm profile={loaded} />}</Loaded>
+      <ActionButton
+        label={t('patient.sources.title')}
+        icon="information-outline"
+        tone="outline"
+        onPress={() => navigation.navigate('Sources')}
+      />
+      <SignOutButton />
+    </PageFrame>
+  );
+}
