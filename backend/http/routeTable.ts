@@ -5,17 +5,19 @@ import { mediaRoutes } from '../media/routes';
 import { patientRoutes } from '../patients/routes';
 import { practiceRoutes } from '../practice/routes';
 import { privacyRoutes } from '../privacy/routes';
+import { reportRoutes } from '../reports/routes';
 import { setRoutes } from '../sets/routes';
 import { healthRoute } from './health';
 import type { Route } from './route';
 
-/** Every call of the API. Each needs a fixture in testing/routeFixtures.ts. */
+/** Every call of the API. Each needs a fixture in access.test.ts. */
 export const ROUTE_TABLE: readonly Route[] = [
   healthRoute,
   ...authRoutes,
   ...patientRoutes,
   ...setRoutes,
   ...practiceRoutes,
+  ...reportRoutes,
   ...privacyRoutes,
   ...itemRoutes,
   ...mediaRoutes,

@@ -1,5 +1,4 @@
 import type { PlayableSet } from '../model/practiceSet';
-import { isPictureChoice } from '../model/practiceSet';
 import { isFinal, type Attempt, type Day, type SessionDigest } from '../model/session';
 import { localDay } from '../progress/calendar';
 import { isScored, withAttempt } from '../progress/tally';
@@ -70,7 +69,7 @@ export function startRun({ sessionId, set, trials, at, repeating }: RunStart): R
       setRevision: set.revision,
       area: set.area,
       difficulty: set.difficulty,
-      choiceCount: isPictureChoice(set.area) ? set.distractors + 1 : 0,
+      choiceCount: Math.max(...trials.map(optionCountOf)),
     },
     position: 0,
     step: firstStep(trialAt(trials, 0), at),

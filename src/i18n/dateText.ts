@@ -3,7 +3,3 @@ import { lightFormat } from 'date-fns/lightFormat';
 export function dateText(moment: Date | string | number): string {
   return lightFormat(moment, 'dd.MM.yyyy');
 }
-
-export function shortDateText(moment: Date): string {
-  return lightFormat(moment, 'd.M.');
-}

@@ -26,6 +26,10 @@ const RecordSetScreen = lazyNamed(
   () => import('../screens/therapist/RecordSetScreen'),
   'RecordSetScreen',
 );
+const PatientReportScreen = lazyNamed(
+  () => import('../screens/therapist/PatientReportScreen'),
+  'PatientReportScreen',
+);
 
 const Stack = createNativeStackNavigator<TherapistRoutes>();
 const PATHS = { ...THERAPIST_PATHS, TherapistTabs: { screens: THERAPIST_TAB_PATHS } };
@@ -48,6 +52,7 @@ export function TherapistNavigator({ user }: TherapistNavigatorProps): ReactElem
           <Stack.Screen name="StarterProgramme" component={StarterProgrammeScreen} />
           <Stack.Screen name="Invite" component={InviteScreen} />
           <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+          <Stack.Screen name="PatientReport" component={PatientReportScreen} />
           <Stack.Screen name="Sources" component={SourcesScreen} />
           <Stack.Screen name="SetBuilder" component={SetBuilderScreen} />
           <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { usePrefetchQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -59,7 +59,7 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...pro
 
 export function TherapistTabs(): ReactElement {
   // The library is there by the time the first patient is being added.
-  usePrefetchQuery(itemIndexQuery);
+  useQuery({ ...itemIndexQuery, notifyOnChangeProps: [] });
   useEffect(() => {
     uploadQueue();
   }, []);

@@ -4,6 +4,52 @@ export const progress = {
   starDay_other: '{{weekday}}: {{count}} Sterne',
   today: 'Heute',
   thisWeek: 'Diese Woche',
+  total: 'Insgesamt geübt',
+  weeksCaption: 'Richtig in %, je Kalenderwoche',
+  weekValue: 'Woche {{week}}: {{value}}',
+  percent: '{{percent}} %',
+  noPractice: 'nicht geübt',
 } as const;
 
-export const report = {} as const;
+export const report = {
+  title: 'Bericht: {{pseudonym}}',
+  print: 'Drucken',
+  empty: 'Noch keine Ergebnisse.',
+  emptyHint: 'Sie erscheinen hier, sobald geübt wurde und das Gerät online war.',
+  period: '{{pseudonym}}, letzte 8 Wochen bis {{date}}',
+  figures: {
+    correct: 'richtig',
+    unaided: 'sofort, ohne Hilfe',
+    helped: 'mit Hilfe',
+    minutes: 'Minuten',
+  },
+  selfRated: '{{area}} (selbst bewertet)',
+  setFacts: '{{area}} · Stufe {{level}}',
+  roundsCaption: 'Wertung in %, letzte Durchgänge',
+  scoreNote:
+    'In der Wertung eines Sets zählt ein zweiter Versuch nicht, wenn nur eine Möglichkeit übrig war.',
+  roundValue: 'Durchgang {{round}}: {{value}}',
+  noRounds: 'Noch kein ganzer Durchgang.',
+  basis:
+    'Letzte zwei Durchgänge: {{scored}} von {{attempts}} ({{percent}} %), sofort und ohne Hilfe {{unaided}} %.',
+  atChance: 'Die ersten Versuche sind nicht besser als geraten.',
+  suggestion: { raise: 'Vorschlag: Stufe erhöhen', lower: 'Vorschlag: Stufe senken' },
+  atLimit: {
+    raise: 'Höchste Stufe. Wählen Sie schwereres Material oder mehr Bilder.',
+    lower: 'Niedrigste Stufe. Wählen Sie vertrauteres Material oder weniger Bilder.',
+  },
+  raise: 'Schwerer',
+  lower: 'Leichter',
+  missed: 'Häufige Fehler',
+  noMisses: 'Keine Fehler in den letzten Versuchen.',
+  misses: '{{area}}, letzte {{attempts}}: {{incorrect}}× falsch, {{firstTryMisses}}× nicht sofort',
+  missedOften: 'Oft falsch',
+  stars: 'Sterne',
+  starsCaption: 'Sterne je Kalenderwoche',
+  sessions: 'Sitzungen',
+  session: '{{date}} · {{name}}',
+  sessionFacts: '{{area}} · Stufe {{level}} · {{correct}} von {{attempts}} richtig · {{minutes}}',
+  states: { running: 'läuft', paused: 'pausiert', abandoned: 'nicht beendet', finished: 'beendet' },
+  repeat: 'Fehler wiederholt',
+  showAll: 'Alle zeigen ({{count}})',
+} as const;

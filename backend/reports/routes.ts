@@ -1,0 +1,24 @@
+import { assumedDay } from '../../domain/progress/deviceDay';
+import { todaySchema } from '../../domain/schemas/session';
+import { timestamp } from '../clock';
+import { route } from '../http/route';
+import { requireOwnPatient } from '../patients/records';
+import { readReport } from './report';
+
+export const reportRoutes = [
+  route({
+    method: 'GET',
+    path: '/reports/:patientId',
+    access: 'therapist',
+    query: todaySchema,
+    async handle({ services, caller: { therapistId }, params, query }) {
+      const { id } = await requireOwnPatient(services.db, therapistId, params.patientId);
+      return readReport(
+        services,
+        therapistId,
+        id,
+        query.today ?? assumedDay(timestamp(services.clock)),
+      );
+    },
+  }),
+];

@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { palette, typeface, typeSize } from '../../theme';
+import { AppText } from '../common/AppText';
+
+const HEIGHT = 130;
+const SLOTS = 8;
+const BAR_SHARE = 0.66;
+
+export interface Bar {
+  tick: string;
+  /** Null leaves the place empty: no practice is not zero. */
+  value: number | null;
+  /** The bar in words, for screen readers. */
+  description: string;
+}
+
+interface BarsProps {
+  bars: Bar[];
+  most: number;
+  color: string;
+  caption: string;
+}
+
+function Ticks({ labels }: { labels: (string | number)[] }): ReactElement {
+  return (
+    <View style={styles.ticks}>
+      {labels.map((label, index) => (
+        <Text key={index} allowFontScaling={false} style={styles.tick}>
+          {label}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** Up to eight bars, each with its value above and its tick below. */
+export function Bars({ bars, most, color, caption }: BarsProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  const slot = width / SLOTS;
+  const gap = slot * (1 - BAR_SHARE);
+  return (
+    <>
+      <View
+        accessible
+        role="img"
+        aria-label={bars.map(({ description }) => description).join(', ')}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        <Ticks labels={bars.map(({ value }) => value ?? '–')} />
+        <View aria-hidden style={styles.plot}>
+          {width > 0 && (
+            <BarChart
+              data={bars.map(({ value }) => ({ value: value ?? 0 }))}
+              maxValue={most}
+              height={HEIGHT}
+              width={width}
+              barWidth={slot - gap}
+              spacing={gap}
+              initialSpacing={gap / 2}
+              endSpacing={0}
+              frontColor={color}
+              barBorderTopLeftRadius={6}
+              barBorderTopRightRadius={6}
+              xAxisColor={palette.outline}
+              yAxisThickness={0}
+              yAxisLabelWidth={0}
+              yAxisExtraHeight={0}
+              hideYAxisText
+              hideRules
+              disablePress
+              disableScroll
+            />
+          )}
+        </View>
+        <Ticks labels={bars.map(({ tick }) => tick)} />
+      </View>
+      <AppText variant="muted">{caption}</AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: HEIGHT + 4, overflow: 'hidden' },
+  ticks: { flexDirection: 'row' },
+  tick: {
+    width: `${100 / SLOTS}%`,
+    textAlign: 'center',
+    fontFamily: typeface.regular,
+    fontSize: typeSize.tick,
+    lineHeight: 26,
+    color: palette.mutedInk,
+  },
+});

@@ -1,0 +1,8 @@
+import type { Area } from '../../../domain/model/practiceSet';
+import { i18next } from '../../i18n';
+
+/** Wherever the report names speaking, it says that the patient rated it. */
+export function areaTitle(area: Area): string {
+  const name = i18next.t(`areas.${area}`);
+  return area === 'speaking' ? i18next.t('report.selfRated', { area: name }) : name;
+}
