@@ -21,12 +21,16 @@ export function VideoClip({
   onError,
 }: VideoClipProps): ReactElement {
   const player = useRef<VideoRef>(null);
+  const loadedUri = useRef<string | null>(null);
   const [paused, setPaused] = useState(true);
 
   useEffect(() => {
     if (playCount > 0) {
       takeAudioFocus(() => setPaused(true));
-      player.current?.seek(0);
+      // A browser throws on a seek before the clip's length is known.
+      if (loadedUri.current === uri) {
+        player.current?.seek(0);
+      }
       setPaused(false);
     }
   }, [playCount, uri]);
@@ -39,6 +43,7 @@ export function VideoClip({
       paused={paused}
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
+      onLoad={() => (loadedUri.current = uri)}
       onEnd={() => {
         setPaused(true);
         onEnd?.();
