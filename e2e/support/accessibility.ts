@@ -39,7 +39,7 @@ function measure({ touch, body, tick }: { touch: number; body: number; tick: num
 
 /** Checks what is on screen at phone, tablet and PC size. `SCREENSHOTS=FOLDER` keeps a picture of each. */
 export async function expectAccessible(page: Page, screen: string): Promise<void> {
-  await expect(page.getByText('Einen Moment …')).toHaveCount(0);
+  await expect(page.getByText('Einen Moment …').filter({ visible: true })).toHaveCount(0);
   await page.getByRole('heading').first().waitFor();
   for (const size of ['phone', 'tablet', 'pc'] as const) {
     await page.setViewportSize(SIZES[size]);

@@ -23,6 +23,7 @@ interface EditorFrameProps {
   title: string;
   media: MediaEditing;
   hasTypedEdits?: boolean;
+  hasErrors?: boolean;
   /** Stores all but the media. Null where the form has errors. */
   saveItem: () => Promise<Item | null>;
   onDiscard?: () => void;
@@ -36,6 +37,7 @@ export function EditorFrame({
   title,
   media,
   hasTypedEdits = false,
+  hasErrors = false,
   saveItem,
   onDiscard,
   above,
@@ -85,7 +87,7 @@ export function EditorFrame({
       footer={
         <>
           <FailureNotice error={save.error} />
-          {outcome === 'invalid' && <Notice tone="error" text={t('itemEditor.checkFields')} />}
+          {hasErrors && <Notice tone="error" text={t('itemEditor.checkFields')} />}
           {outcome === 'refused' && <Notice tone="error" text={t('itemEditor.notAllSent')} />}
           {isSending && <Notice icon="cloud-upload" text={t('itemEditor.sendingNow')} />}
           <ActionButton

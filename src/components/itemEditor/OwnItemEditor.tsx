@@ -78,6 +78,7 @@ export function OwnItemEditor({
       title={t(item ? 'itemEditor.editTitle' : 'itemEditor.newTitle')}
       media={media}
       hasTypedEdits={form.hasEdits}
+      hasErrors={form.hasErrors}
       saveItem={() => form.save(known)}
       onDiscard={form.discard}
       above={

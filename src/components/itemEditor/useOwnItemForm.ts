@@ -38,6 +38,7 @@ export interface OwnItemEditing {
   values: OwnItemForm;
   change(changes: Partial<OwnItemForm>): void;
   hasEdits: boolean;
+  hasErrors: boolean;
   draftError: unknown;
   discard(): void;
   /** Null where the form has errors. Without edits, `known` needs no request. */
@@ -50,6 +51,7 @@ export function useOwnItemForm({ initial, draft, draftName, hasMedia }: FormStar
     defaultValues: draft?.values ?? initial,
   });
   const values = useWatch({ control: form.control }) as OwnItemForm;
+  const { errors, isSubmitted } = form.formState;
   const [saved, setSaved] = useState(initial);
   const [draftError, setDraftError] = useState<unknown>(null);
   const hasEdits = JSON.stringify(values) !== JSON.stringify(saved);
@@ -85,12 +87,15 @@ export function useOwnItemForm({ initial, draft, draftName, hasMedia }: FormStar
     hasEdits,
     draftError,
     control: form.control,
-    change: changes =>
+    hasErrors: Object.keys(errors).length > 0,
+    change(changes) {
       Object.entries(changes).forEach(([name, value]) =>
-        form.setValue(name as keyof OwnItemForm, value, {
-          shouldValidate: form.formState.isSubmitted,
-        }),
-      ),
+        form.setValue(name as keyof OwnItemForm, value),
+      );
+      if (isSubmitted) {
+        void form.trigger();
+      }
+    },
     discard() {
       form.reset(saved);
       removeDraft(draftOwner.current, draftName).catch(setDraftError);

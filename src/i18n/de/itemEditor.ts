@@ -114,7 +114,7 @@ export const itemEditor = {
     confirmDelete: 'Endgültig löschen',
   },
   recordSet: {
-    title: 'Set aufnehmen',
+    title: 'Aufnahmen',
     kind: 'Was aufnehmen?',
     position: '{{number}} von {{total}}',
     sayBare: 'Bitte ohne Artikel sprechen.',
