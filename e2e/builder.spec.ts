@@ -139,7 +139,7 @@ test('items move by drag and by button, and edits survive', async ({
 
   await button(page, 'Zurück').click();
   await button(page, 'Weiter bearbeiten').click();
-  page.on('dialog', dialog => void dialog.accept());
+  page.on('dialog', dialog => dialog.accept());
   await page.reload();
   await expect(page.getByText('Änderungen sind wieder da')).toBeVisible();
   await expectOrder(page, ['Haus', 'Hund', 'Apfel']);
@@ -299,4 +299,22 @@ test('own items join the open set, and the set can be recorded', async ({
   await expect(page).toHaveURL(new RegExp(`/aufnehmen/${set.id}`));
   const [saved] = await setsOf(therapist, patient);
   expect([saved.itemIds.length, saved.waitingItemIds]).toEqual([4, []]);
+});
+
+test('an item added on another device is not lost on saving', async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  const patient = await therapist.addPatient();
+  const set = await therapist.assign(patient, ['Apfel'], { area: 'speaking' });
+  const page = await openAsTherapist(pathOf(patient, set));
+  await row(page, 'Apfel').waitFor();
+  const { id } = await therapist.client.ok('POST', '/items', { type: 'word', text: 'Bello' });
+  await therapist.client.ok('PATCH', `/sets/${set.id}`, { waitingItemIds: [id] });
+  // Any save refreshes the sets, but not the library.
+  await more(page, 'Set kopieren');
+  await button(page, 'Kopie anlegen').click();
+  await expect(row(page, 'Bello')).toBeVisible();
+  await leaveBy(page, button(page, 'Speichern').click());
+  expect((await therapist.client.ok('GET', `/sets/${set.id}`)).waitingItemIds).toEqual([id]);
 });

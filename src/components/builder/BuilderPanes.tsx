@@ -16,16 +16,16 @@ const WIDEST_SET = 580;
 
 interface BuilderPanesProps {
   draft: SetDraft;
-  library: (width: number) => ReactNode;
-  set: (width: number) => ReactNode;
+  renderLibrary: (width: number) => ReactNode;
+  renderSet: (width: number) => ReactNode;
   onOpenSettings: () => void;
 }
 
 /** Side by side on a wide screen, and two views on a phone. */
 export function BuilderPanes({
   draft,
-  library,
-  set,
+  renderLibrary,
+  renderSet,
   onOpenSettings,
 }: BuilderPanesProps): ReactElement {
   const { t } = useTranslation();
@@ -60,7 +60,7 @@ export function BuilderPanes({
       )}
       <View style={styles.panes}>
         <View style={[flex.fill, !wide && view !== 'library' && styles.hidden]}>
-          {library(wide ? width - setWidth - space.l : width)}
+          {renderLibrary(wide ? width - setWidth - space.l : width)}
         </View>
         {(wide || view === 'set') && (
           <View style={[styles.set, { width: setWidth }]}>
@@ -71,7 +71,7 @@ export function BuilderPanes({
               style={{ borderColor: areaLook[draft.area].color }}
               onPress={onOpenSettings}
             />
-            {set(setWidth)}
+            {renderSet(setWidth)}
           </View>
         )}
       </View>

@@ -126,10 +126,10 @@ export function SetWorkbench({ navigation, ...source }: SetWorkbenchProps): Reac
       <BuilderPanes
         draft={draft}
         onOpenSettings={() => setOverlay('settings')}
-        library={width => (
+        renderLibrary={width => (
           <LibraryPane editor={editor} width={width} onToggle={actions.toggle} onMissing={paste} />
         )}
-        set={width => (
+        renderSet={width => (
           <SetPane
             editor={editor}
             actions={actions}

@@ -27,7 +27,7 @@ export function SettingsDialog({ editor, onClose }: SettingsDialogProps): ReactE
     resolver: yupResolver(setNameSchema),
     defaultValues: { name: draft.name },
   });
-  const close = (): void => void handleSubmit(onClose)();
+  const close = (): Promise<void> => handleSubmit(onClose)();
   return (
     <Dialog
       title={t('builder.settings.title')}

@@ -51,6 +51,8 @@ export const failures = {
   capture_unavailable:
     'Kamera oder Mikrofon sind nicht bereit. Wählen Sie stattdessen aus Galerie oder Dateien.',
   item_in_use: 'Ein Set braucht diesen Eintrag, so wie er ist. Nehmen Sie ihn zuerst aus dem Set.',
+  item_not_available: 'Ein Eintrag wurde inzwischen gelöscht. Bitte öffnen Sie die App neu.',
+  item_not_playable: 'Ein Eintrag lässt sich nicht mehr üben. Bitte öffnen Sie die App neu.',
   too_many_attempts: 'Zu viele Versuche. Bitte warten Sie einige Minuten.',
 } as const;
 

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SetWorkbench } from '../../components/builder/SetWorkbench';
 import type { KeptEdits } from '../../components/builder/useSetEditor';
@@ -21,7 +21,26 @@ function SetLoader({ route, navigation }: TherapistScreenProps<'SetBuilder'>): R
   const stored = useStoredEdits<KeptEdits>(patientId, `set/${setId ?? 'new'}`);
   const saved = setId === undefined ? null : set.data;
 
-  if (patient.data && index.data && saved !== undefined && stored.edits !== undefined) {
+  // An item made on another device would otherwise look deleted, and saving would drop it.
+  const isIndexBehind =
+    index.dataUpdatedAt < set.dataUpdatedAt &&
+    [...(saved?.itemIds ?? []), ...(saved?.waitingItemIds ?? [])].some(
+      id => index.data?.byId.has(id) === false,
+    );
+  const { refetch: refetchIndex } = index;
+  useEffect(() => {
+    if (isIndexBehind) {
+      void refetchIndex();
+    }
+  }, [isIndexBehind, refetchIndex]);
+
+  if (
+    patient.data &&
+    index.data &&
+    !isIndexBehind &&
+    saved !== undefined &&
+    stored.edits !== undefined
+  ) {
     return (
       <SetWorkbench
         navigation={navigation}
@@ -40,7 +59,7 @@ function SetLoader({ route, navigation }: TherapistScreenProps<'SetBuilder'>): R
       ) : (
         <FailureNotice
           error={failed[0]?.error}
-          onRetry={() => failed.forEach(query => void query.refetch())}
+          onRetry={() => failed.forEach(query => query.refetch())}
         />
       )}
     </PageFrame>
