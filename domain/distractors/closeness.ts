@@ -72,10 +72,11 @@ export function nearnessTo(target: Item, index: ItemIndex): (other: Item) => num
     if (sameCategory && !goesByGroup) {
       return NEARNESS.category + nuance;
     }
-    if (interests > 0 || closeToClose.has(other) || field?.includes(other.category)) {
+    const sameWorld = interests > 0 && own.tags[0] === other.tags[0];
+    if (sameWorld || closeToClose.has(other) || field?.includes(other.category)) {
       return NEARNESS.associated + nuance;
     }
-    return NEARNESS.unrelated;
+    return NEARNESS.unrelated + nuance;
   };
 }
 

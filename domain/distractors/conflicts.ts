@@ -4,6 +4,7 @@ import { itemsWithIds, type ItemIndex } from '../library/itemIndex';
 import { contentWords, isOwn, nameOf, namesOf, stemsOf, wordsMentionedIn } from '../library/names';
 import type { Item } from '../model/item';
 import type { Area } from '../model/practiceSet';
+import { standIn } from './closeness';
 import { couldShow, isUndescribed, meaningOf } from './meaning';
 
 export type Conflict =
@@ -43,11 +44,27 @@ const subjectsOf = derivedInIndex((item, index): Item[] => [
   ...wordsMentionedIn(item, index),
 ]);
 
+/** No entry lists what every person or animal has: a horse has ears, a cook wears trousers. */
+const BEARERS = new Map([
+  ['Körper', ['Menschen', 'Tätigkeiten', 'Tiere']],
+  ['Kleidung', ['Menschen', 'Tätigkeiten']],
+]);
+
+function goesWithoutSaying(item: Item, other: Item, index: ItemIndex): boolean {
+  const { category } = standIn(item, index);
+  const bearers = BEARERS.get(category);
+  return (
+    bearers !== undefined &&
+    standIn(other, index).category !== category &&
+    [...meaningOf(other, index).shown].some(thing => bearers.includes(thing.category))
+  );
+}
+
 /** Whether the wording of `item` could be true of the picture of `other`. */
 function fitsPicture(item: Item, other: Item, index: ItemIndex): boolean {
   const picture = meaningOf(other, index);
   const isShown = (word: Item): boolean => couldShow(picture, word, index);
-  if (isShown(item)) {
+  if (isShown(item) || goesWithoutSaying(item, other, index)) {
     return true;
   }
   if (item.relations.needs.length > 0) {

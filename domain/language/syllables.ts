@@ -1,4 +1,4 @@
-const NUCLEUS = /eau|[ae][iy]|[aeä]u|ie|aa|ee|oo|ou|[aeiouyäöüéèêàâ]/g;
+const NUCLEUS = /eau|[ae][iy]|oy|[aeä]u|ie|aa|ee|oo|ou|[aeiouyäöüéèêàâ]/g;
 
 /** Respellings, after which each match of NUCLEUS is one spoken syllable. */
 const RESPELLINGS: [RegExp, string][] = [
@@ -6,6 +6,7 @@ const RESPELLINGS: [RegExp, string][] = [
   [/^y(?=[aeiou])/, 'j'],
   // Vowels that only look like one sound: Muse-um, Feri-en, ge-impft.
   [/(e|ä)(ums?)$/, '$1-$2'],
+  [/([aeiouy].*[lnrstz]i)(en)$/, '$1-$2'],
   [/^(be|ge)(?=imp|inh|irr|urt|url|unr|ein|end|erd|ehr|eil|eig)/, '$1-'],
   // An i before another vowel is a glide: Sta-tion, Mil-lion.
   [/(t|s|ll|g|n)i(?=on|ös)/g, '$1j'],

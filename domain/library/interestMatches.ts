@@ -4,7 +4,7 @@ import { AREAS } from '../model/practiceSet';
 import { isVisibleTo, obstacleIn } from '../sets/playability';
 import { derived, groupedBy } from './derived';
 import { itemsWithIds, type ItemIndex } from './itemIndex';
-import { contentWords, foldQuickly, nameOf, withoutUmlauts } from './names';
+import { contentWords, foldQuickly, namesOf, withoutUmlauts } from './names';
 
 /** The items that suit an interest, each with how loosely it does: 0 is the best. */
 export type InterestMatches = ReadonlyMap<Item, number>;
@@ -17,17 +17,17 @@ const itemsByTag = derived((index: ItemIndex) => groupedBy(index.items, item => 
 const itemsByGroup = derived((index: ItemIndex) =>
   groupedBy(index.items, item => [item.category, item.subcategory ?? item.category]),
 );
-const plainNameOf = derived((item: Item) => withoutUmlauts(nameOf(item)));
+const plainNamesOf = derived((item: Item) => withoutUmlauts(namesOf(item).join(' ')));
 
 /** Finds a word in plain folded text, inflected or as part of a compound. */
 function patternFor(word: string): RegExp {
   const stem = word.replace(/^(.{3,}?)(en|e|n|s)$/, '$1');
   const forms = [`(^| )${stem}(e|en|n|er|s|t)?( |$)`];
   if (/...er$/.test(word)) {
-    forms.push(`^${word.slice(0, -2)}$`);
+    forms.push(`^${word.slice(0, -2)}( |$)`);
   }
   if (stem.length >= SHORTEST_COMPOUND_PART) {
-    forms.push(`(^| )(${stem}|${word})[a-z]{4}`, `^[a-z]{3,}${stem}e?$`);
+    forms.push(`(^| )(${stem}|${word})[a-z]{4}`, `^[a-z]{4,}${stem}e?( |$)`);
   }
   return new RegExp(forms.join('|'));
 }
@@ -49,11 +49,16 @@ function findMatches(folded: string, index: ItemIndex): InterestMatches {
   const plain = withoutUmlauts(folded);
   const patterns = contentWords(plain).map(patternFor);
   const isNamedIn = (text: string): boolean => patterns.some(pattern => pattern.test(text));
-  const named = index.items.filter(item => isNamedIn(plainNameOf(item)));
+  const named = index.items.filter(item => isNamedIn(plainNamesOf(item)));
   const namedIds = new Set(named.map(item => item.id));
   for (const item of named) {
     add(item, LOOSENESS.named);
-    itemsWithIds(index, item.relations.close).forEach(close => add(close, LOOSENESS.neighbour));
+    if (item.wordClass === 'verb') {
+      // What it is done with: reiten leads to Pferd.
+      itemsWithIds(index, [...item.relations.visible, ...item.relations.lookalikes])
+        .filter(thing => thing.wordClass === 'noun' && thing.category !== 'Menschen')
+        .forEach(thing => add(thing, LOOSENESS.neighbour));
+    }
   }
   for (const item of index.items) {
     const { broader, needs } = item.relations;
