@@ -10,7 +10,7 @@ import { setRoutes } from '../sets/routes';
 import { healthRoute } from './health';
 import type { Route } from './route';
 
-/** Every call of the API. Each needs a fixture in access.test.ts. */
+/** Every call of the API. access.test.ts tries each of them as every kind of outsider. */
 export const ROUTE_TABLE: readonly Route[] = [
   healthRoute,
   ...authRoutes,
