@@ -96,6 +96,7 @@ test('the keyboard gives nothing away, has umlauts, and does not cover the input
   await expect(button(page, 'Noch ein Versuch.')).toBeAttached();
   await expect(input).toHaveValue('Käe');
   await page.keyboard.type('s');
+  await expect(input).toHaveValue('Käse');
   await skipTime(page, 700);
   await page.keyboard.press('Enter');
   await expect(button(page, 'Richtig!')).toBeAttached();

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
@@ -10,7 +10,6 @@ import { OwnItemsScreen } from '../screens/therapist/OwnItemsScreen';
 import { PatientsScreen } from '../screens/therapist/PatientsScreen';
 import { TherapistAccountScreen } from '../screens/therapist/TherapistAccountScreen';
 import { itemIndexQuery } from '../services/items';
-import { uploadQueue } from '../services/uploads/uploadQueue';
 import { corner, palette, space } from '../theme';
 import type { TherapistTabRoutes } from './routes';
 
@@ -60,9 +59,6 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...pro
 export function TherapistTabs(): ReactElement {
   // The library is there by the time the first patient is being added.
   useQuery({ ...itemIndexQuery, notifyOnChangeProps: [] });
-  useEffect(() => {
-    uploadQueue();
-  }, []);
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -6,6 +6,8 @@ import { AppText } from '../common/AppText';
 
 const HEIGHT = 130;
 const SLOTS = 8;
+/** The library draws every bar this far to the right. */
+const BAR_OFFSET = 6;
 const BAR_SHARE = 0.66;
 
 export interface Bar {
@@ -82,7 +84,7 @@ export function Bars({ bars, most, color, caption }: BarsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  plot: { height: HEIGHT + 4, overflow: 'hidden' },
+  plot: { height: HEIGHT + 4, marginLeft: -BAR_OFFSET, overflow: 'hidden' },
   ticks: { flexDirection: 'row' },
   tick: {
     width: `${100 / SLOTS}%`,

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { codeCheckSchema } from '../../../domain/schemas/account';
-import { signInWithEmailCode } from '../../services/account/signInCalls';
+import { signInWithEmailCode, type CodeDelivery } from '../../services/account/signInCalls';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { CheckRow } from '../common/CheckRow';
@@ -17,10 +17,16 @@ const IN_BROWSER = Platform.OS === 'web';
 interface EmailCodeFormProps {
   serverAddress: string;
   email: string;
+  delivery: CodeDelivery;
   onAgain: () => void;
 }
 
-export function EmailCodeForm({ serverAddress, email, onAgain }: EmailCodeFormProps): ReactElement {
+export function EmailCodeForm({
+  serverAddress,
+  email,
+  delivery,
+  onAgain,
+}: EmailCodeFormProps): ReactElement {
   const { t } = useTranslation();
   const [ownDevice, setOwnDevice] = useState(!IN_BROWSER);
   const { control, handleSubmit } = useForm({
@@ -33,7 +39,7 @@ export function EmailCodeForm({ serverAddress, email, onAgain }: EmailCodeFormPr
   const submit = handleSubmit(({ code }) => signIn.isPending || signIn.mutate(code));
   return (
     <>
-      <AppText variant="muted">{t('signIn.therapist.sent', { email })}</AppText>
+      <AppText variant="muted">{t(`signIn.therapist.sent.${delivery}`, { email })}</AppText>
       <FormField
         control={control}
         name="code"

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { codeRequestSchema } from '../../../domain/schemas/account';
-import { requestEmailCode } from '../../services/account/signInCalls';
+import { requestEmailCode, type CodeDelivery } from '../../services/account/signInCalls';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { FailureNotice } from '../common/FailureNotice';
@@ -13,7 +13,7 @@ import { FormField } from '../common/FormField';
 interface EmailFormProps {
   serverAddress: string;
   email: string;
-  onSent: (email: string) => void;
+  onSent: (email: string, delivery: CodeDelivery) => void;
 }
 
 export function EmailForm({ serverAddress, email, onSent }: EmailFormProps): ReactElement {
@@ -24,7 +24,7 @@ export function EmailForm({ serverAddress, email, onSent }: EmailFormProps): Rea
   });
   const request = useMutation({
     mutationFn: (address: string) => requestEmailCode(serverAddress, address),
-    onSuccess: (_, address) => onSent(address),
+    onSuccess: (delivery, address) => onSent(address, delivery),
   });
   const submit = handleSubmit(values => request.isPending || request.mutate(values.email));
   return (

@@ -27,7 +27,11 @@ export const signIn = {
     email: 'E-Mail-Adresse',
     emailInvalid: 'Bitte prüfen Sie die E-Mail-Adresse.',
     send: 'Code senden',
-    sent: 'Der Code ist unterwegs an {{email}}.',
+    sent: {
+      mail: 'Der Code ist unterwegs an {{email}}.',
+      terminal: 'Dieser Server versendet keine E-Mails. Der Code steht in seinem Terminal.',
+      demo: 'In der Demo gilt der Code 123456.',
+    },
     code: 'Code aus der E-Mail',
     codeIncomplete: 'Der Code hat 6 Ziffern.',
     invalid: 'Der Code stimmt nicht.',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmailCodeForm } from '../../components/signIn/EmailCodeForm';
 import { EmailForm } from '../../components/signIn/EmailForm';
 import { SignInFrame } from '../../components/signIn/SignInFrame';
+import type { CodeDelivery } from '../../services/account/signInCalls';
 
 interface TherapistSignInScreenProps {
   serverAddress: string;
@@ -14,20 +15,23 @@ export function TherapistSignInScreen({
   onBack,
 }: TherapistSignInScreenProps): ReactElement {
   const { t } = useTranslation();
-  const [{ email, sent }, setRequest] = useState({ email: '', sent: false });
+  const [{ email, delivery }, setRequest] = useState<{ email: string; delivery?: CodeDelivery }>({
+    email: '',
+  });
   return (
     <SignInFrame icon="clipboard-account" title={t('signIn.therapist.title')} onBack={onBack}>
-      {sent ? (
+      {delivery ? (
         <EmailCodeForm
           serverAddress={serverAddress}
           email={email}
-          onAgain={() => setRequest({ email, sent: false })}
+          delivery={delivery}
+          onAgain={() => setRequest({ email })}
         />
       ) : (
         <EmailForm
           serverAddress={serverAddress}
           email={email}
-          onSent={address => setRequest({ email: address, sent: true })}
+          onSent={(address, way) => setRequest({ email: address, delivery: way })}
         />
       )}
     </SignInFrame>

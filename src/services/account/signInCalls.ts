@@ -6,8 +6,18 @@ import { createOpenClient } from '../http/client';
 import { acceptSignIn, deviceId, showWelcome } from './account';
 import { linkedCode } from './linkedCode';
 
-export async function requestEmailCode(serverAddress: string, email: string): Promise<void> {
-  await createOpenClient(serverAddress).post('/auth/therapist/code', { email });
+/** A server without mail prints the code, and the demo has a fixed one. */
+export type CodeDelivery = 'mail' | 'terminal' | 'demo';
+
+export async function requestEmailCode(
+  serverAddress: string,
+  email: string,
+): Promise<CodeDelivery> {
+  const { data } = await createOpenClient(serverAddress).post<{ delivery: CodeDelivery }>(
+    '/auth/therapist/code',
+    { email },
+  );
+  return data.delivery;
 }
 
 export async function signInWithEmailCode(
