@@ -21,6 +21,15 @@ module.exports = {
   },
   overrides: [
     {
+      files: ['*.ts', '*.tsx'],
+      rules: {
+        '@typescript-eslint/no-unused-vars': [
+          'error',
+          { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+        ],
+      },
+    },
+    {
       files: ['*.ts', '*.tsx', '*.mts'],
       excludedFiles: TESTS,
       rules: {
@@ -28,7 +37,11 @@ module.exports = {
       },
     },
     { files: ['*.mts'], parser: '@typescript-eslint/parser', plugins: ['@typescript-eslint'] },
-    { files: ['*.mjs'], parserOptions: { ecmaVersion: 2022, sourceType: 'module' }, env: { node: true } },
+    {
+      files: ['*.mjs'],
+      parserOptions: { ecmaVersion: 2022, sourceType: 'module' },
+      env: { node: true },
+    },
     { files: ['src/**', 'web/**', 'App.tsx'], rules: forbidImports('**/backend/**') },
     { files: ['backend/**'], rules: forbidImports('**/src/**', 'react', 'react-native') },
     {

@@ -28,7 +28,6 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, { server: ServerProcess }>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern
     async ({}, provide) => {
       const server = await ServerProcess.launch();
       await provide(server);

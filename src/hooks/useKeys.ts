@@ -4,6 +4,5 @@ import { hardwareKeys } from '../device/hardwareKeys';
 /** Keys pressed on a PC, outside text fields. */
 export function useKeys(onKey: (key: string) => void): void {
   const handleKey = useEffectEvent(onKey);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
   useEffect(() => hardwareKeys.onKey(key => handleKey(key)), []);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInput } from 'react-native';
 import { isLetter } from '../../../domain/exercise/answers';
@@ -55,7 +55,10 @@ export function TypedAnswer({
     input.current?.focus();
   }
 
-  useEffect(() => {
+  // Once placed, the cursor is the user's again.
+  useEffect(() => setPlacedCursor(undefined), [placedCursor]);
+
+  useLayoutEffect(() => {
     if (misses > 0) {
       focusAt(kept?.cursor ?? 0);
     }
@@ -87,14 +90,8 @@ export function TypedAnswer({
         selection={placedCursor}
         enterKeyHint="done"
         blurOnSubmit={false}
-        onChangeText={text => {
-          setPlacedCursor(undefined);
-          dispatch({ type: 'typed', text });
-        }}
-        onSelectionChange={({ nativeEvent }) => {
-          cursor.current = nativeEvent.selection;
-          setPlacedCursor(undefined);
-        }}
+        onChangeText={text => dispatch({ type: 'typed', text })}
+        onSelectionChange={({ nativeEvent }) => (cursor.current = nativeEvent.selection)}
         onSubmitEditing={() => isMeant() && dispatch({ type: 'checked' })}
         style={[styles.input, item.type === 'word' && styles.word]}
       />

@@ -127,7 +127,6 @@ export function useTrialAudio(
       void answerWith(toneFor(step, last.step, trial));
     }
   });
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
   useEffect(() => onProgress(), [position, step.phase, step.misses]);
   useEffect(() => silence, []);
 
