@@ -42,6 +42,10 @@ body {
   cursor: grab;
 }
 
+@page {
+  margin: 15mm;
+}
+
 @media print {
   html,
   body {
@@ -58,7 +62,6 @@ body {
 
   #print-copy {
     display: block;
-    zoom: 0.7;
   }
 
   #print-copy > * {
