@@ -30,6 +30,10 @@ export class ServerProcess {
     return server;
   }
 
+  get pid(): number | undefined {
+    return this.child.pid;
+  }
+
   /** After a stop, on the same port and data. */
   async start(): Promise<void> {
     const port = this.url ? new URL(this.url).port : '0';

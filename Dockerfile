@@ -1,0 +1,19 @@
+FROM node:20-bookworm AS build
+WORKDIR /app
+COPY . .
+RUN npm ci && npm run build && npm prune --omit=dev --ignore-scripts
+
+FROM node:20-bookworm-slim
+RUN apt-get update \
+  && apt-get install -y --no-install-recommends ffmpeg postgresql-client \
+  && rm -rf /var/lib/apt/lists/* \
+  && install -d -o node -g node -m 700 /data
+WORKDIR /app
+COPY --from=build /app/package.json ./
+COPY --from=build /app/node_modules node_modules
+COPY --from=build /app/dist dist
+COPY --from=build /app/library library
+USER node
+ENV DATA_DIR=/data
+EXPOSE 8480
+ENTRYPOINT ["node", "dist/server/cli.mjs"]
