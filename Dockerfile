@@ -13,6 +13,7 @@ COPY --from=build /app/package.json ./
 COPY --from=build /app/node_modules node_modules
 COPY --from=build /app/dist dist
 COPY --from=build /app/library library
+COPY --from=build /app/backend/media/voiceWorker.mjs backend/media/
 USER node
 ENV DATA_DIR=/data
 EXPOSE 8480

@@ -1047,7 +1047,7 @@ groups:
       alternatives: [Eisbecher, Eiscreme]
       broader: [Nachtisch]
       visible: [Kirschen, Schale, Glas, Becher]
-      lookalikes: [Eiswürfel, Süßigkeiten]
+      lookalikes: [Waffel, Eiswürfel, Süßigkeiten]
       close: [Pudding, Kuchen, Schokolade]
     - word: Pudding
       article: der

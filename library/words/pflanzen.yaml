@@ -389,6 +389,7 @@ groups:
       drawing: chestnut
       alternatives: [Marone, Esskastanie]
       close: [Eichel, Tannenzapfen, Pilz]
+      lookalikes: [Baum]
     - word: Eichel
       article: die
       split: Ei-chel

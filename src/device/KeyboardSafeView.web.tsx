@@ -1,10 +1,7 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useSyncExternalStore } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-function subscribe(onChange: () => void): () => void {
-  window.visualViewport?.addEventListener('resize', onChange);
-  return () => window.visualViewport?.removeEventListener('resize', onChange);
-}
+import { useObservable } from '../hooks/useObservable';
+import { createObservable } from '../services/observable';
 
 /** Safari lays its keyboard over the page. Scaling keeps a pinch zoom from counting as one. */
 function coveredHeight(): number {
@@ -13,8 +10,12 @@ function coveredHeight(): number {
   return viewport ? Math.max(0, Math.floor(pageHeight - viewport.height * viewport.scale)) : 0;
 }
 
+// Measured on a resize only, since measuring lays out the page.
+const covered = createObservable(0);
+window.visualViewport?.addEventListener('resize', () => covered.set(coveredHeight()));
+
 export function KeyboardSafeView({ children }: PropsWithChildren): ReactElement {
-  const paddingBottom = useSyncExternalStore(subscribe, coveredHeight);
+  const paddingBottom = useObservable(covered);
 
   useEffect(() => {
     if (paddingBottom > 0) {

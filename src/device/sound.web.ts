@@ -8,7 +8,10 @@ const LONGEST_SOUND_MS = 10 * 60 * 1000;
 const idle = [new Audio(), new Audio()];
 
 for (const gesture of ['click', 'touchend', 'keydown']) {
-  document.addEventListener(gesture, () => idle.forEach(audio => audio.load()), { capture: true });
+  document.addEventListener(gesture, () => idle.forEach(audio => audio.load()), {
+    capture: true,
+    once: true,
+  });
 }
 
 export const sound: SoundPlayer = {

@@ -1,12 +1,14 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
+import { afterPaint } from '../services/afterPaint';
 
 /** Moves the keyboard focus to the ref's element whenever `occasion` changes to something truthy. */
 export function useFocusOn(occasion: unknown): RefObject<View | null> {
   const target = useRef<View>(null);
   useEffect(() => {
     if (occasion) {
-      target.current?.focus();
+      // Focusing lays the page out, which the coming frame does anyway.
+      void afterPaint().then(() => target.current?.focus());
     }
   }, [occasion]);
   return target;

@@ -12,5 +12,5 @@ const FIT: CSSProperties = {
 
 /** A plain element paints in the frame that mounts it; react-native-web's Image needs another. */
 export function Bitmap({ uri }: BitmapProps): ReactElement {
-  return <img key={uri} src={uri} alt="" decoding="sync" style={FIT} />;
+  return <img src={uri} alt="" decoding="sync" style={FIT} />;
 }

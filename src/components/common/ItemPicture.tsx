@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { corner, palette } from '../../theme';
@@ -15,7 +15,12 @@ interface ItemPictureProps {
 }
 
 /** An item's picture from the device's media store, or the placeholder. */
-export function ItemPicture({ photoKey, size, label, style }: ItemPictureProps): ReactElement {
+export const ItemPicture = memo(function ItemPictureContent({
+  photoKey,
+  size,
+  label,
+  style,
+}: ItemPictureProps): ReactElement {
   const uri = useMediaUri(photoKey);
   return (
     <View
@@ -36,7 +41,7 @@ export function ItemPicture({ photoKey, size, label, style }: ItemPictureProps):
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corner, palette } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -10,7 +10,11 @@ interface RoundBadgeProps {
   fill?: string;
 }
 
-export function RoundBadge({ icon, size, fill }: RoundBadgeProps): ReactElement {
+export const RoundBadge = memo(function RoundBadgeContent({
+  icon,
+  size,
+  fill,
+}: RoundBadgeProps): ReactElement {
   return (
     <View
       style={[styles.badge, { width: size, height: size, backgroundColor: fill ?? palette.tint }]}
@@ -22,7 +26,7 @@ export function RoundBadge({ icon, size, fill }: RoundBadgeProps): ReactElement 
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.round },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { usePageSize } from '../../hooks/usePageSize';
 import { typeSize } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -12,7 +12,10 @@ interface AnswerTextProps {
 }
 
 /** The practised word or sentence, as large as fits on one line. */
-export function AnswerText({ text, color }: AnswerTextProps): ReactElement {
+export const AnswerText = memo(function AnswerTextContent({
+  text,
+  color,
+}: AnswerTextProps): ReactElement {
   const { width } = usePageSize();
   const fits = (size: number): boolean => text.length * size * LETTER_WIDTH < width - 32;
   const variant = fits(typeSize.word) ? 'word' : fits(typeSize.title) ? 'title' : 'heading';
@@ -21,4 +24,4 @@ export function AnswerText({ text, color }: AnswerTextProps): ReactElement {
       {text}
     </AppText>
   );
-}
+});

@@ -37,7 +37,7 @@ export function ChoiceCard({
   return (
     <Tappable
       aria-label={mark ? t(mark.label, { label }) : label}
-      disabled={isOut || isSolution}
+      disabled={mark === MARKS.wrong}
       onPress={() => onChoose(choice)}
       style={[styles.card, style, mark && { borderColor: mark.color }]}
     >

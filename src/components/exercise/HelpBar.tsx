@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { HELPS, type Help } from '../../../domain/model/session';
@@ -23,7 +23,12 @@ interface HelpBarProps {
 }
 
 /** Each help keeps its place, whichever of the others apply. */
-export function HelpBar({ helps, leadsWithMouth, onHelp, style }: HelpBarProps): ReactElement {
+export const HelpBar = memo(function HelpBarContent({
+  helps,
+  leadsWithMouth,
+  onHelp,
+  style,
+}: HelpBarProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="group" aria-label={t('exercise.helps')} style={[styles.bar, style]}>
@@ -52,7 +57,7 @@ export function HelpBar({ helps, leadsWithMouth, onHelp, style }: HelpBarProps):
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: space.xs, minHeight: 76 },

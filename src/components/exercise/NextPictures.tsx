@@ -1,7 +1,10 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Trial } from '../../../domain/exercise/trials';
 import { ItemPicture } from '../common/ItemPicture';
+
+/** Once the current trial is on screen, and before anyone can have answered it. */
+const PRELOAD_AFTER_MS = 100;
 
 interface NextPicturesProps {
   trial: Trial | undefined;
@@ -11,7 +14,11 @@ interface NextPicturesProps {
 export const NextPictures = memo(function NextPicturesContent({
   trial,
 }: NextPicturesProps): ReactElement {
-  const next = useDeferredValue(trial);
+  const [next, setNext] = useState<Trial>();
+  useEffect(() => {
+    const timer = setTimeout(() => setNext(trial), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [trial]);
   const pictures = next ? [next.item, ...next.options.filter(({ id }) => id !== next.item.id)] : [];
   return (
     <View aria-hidden style={styles.unseen}>

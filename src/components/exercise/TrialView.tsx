@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { helpsFor } from '../../../domain/exercise/helps';
 import { trialAt, type Run } from '../../../domain/exercise/run';
 import { isOpen } from '../../../domain/exercise/step';
 import type { PatientSettings } from '../../../domain/model/patient';
-import type { Help } from '../../../domain/model/session';
+import { HELPS, type Help } from '../../../domain/model/session';
 import { useFocusOn } from '../../hooks/useFocusOn';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { usePageSize } from '../../hooks/usePageSize';
@@ -54,20 +54,29 @@ export function TrialView({ runner, run, patient }: TrialViewProps): ReactElemen
   );
   const task: TaskProps = { trial, step, audio, dispatch };
 
-  function giveHelp(help: Help): void {
-    dispatch({ type: 'helpUsed', help });
-    if (help === 'video') {
-      audio.openMouth();
-    } else if (help === 'audio') {
-      audio.play();
-    }
-  }
+  // The help bar keeps its props from tap to tap, and so is not drawn again.
+  const latestAudio = useRef(audio);
+  latestAudio.current = audio;
+  const giveHelp = useCallback(
+    (help: Help) => {
+      dispatch({ type: 'helpUsed', help });
+      if (help === 'video') {
+        latestAudio.current.openMouth();
+      } else if (help === 'audio') {
+        latestAudio.current.play();
+      }
+    },
+    [dispatch],
+  );
+  const helpNames =
+    step.phase === 'skipped' ? '' : helpsFor(trial, set.area, mouth !== null).join();
+  const helps = useMemo(() => HELPS.filter(help => helpNames.includes(help)), [helpNames]);
 
   const inOneRow = width >= ONE_ROW_FOOTER_WIDTH;
   const footer = (
     <View style={[styles.footer, inOneRow && styles.footerRow]}>
       <HelpBar
-        helps={step.phase === 'skipped' ? [] : helpsFor(trial, set.area, mouth !== null)}
+        helps={helps}
         leadsWithMouth={patient.apraxia && set.area === 'speaking'}
         onHelp={giveHelp}
         style={inOneRow && flex.fill}

@@ -4,6 +4,7 @@ import { isOpen, type Step } from '../../../domain/exercise/step';
 import type { Trial } from '../../../domain/exercise/trials';
 import { haptics } from '../../device/haptics';
 import { currentUser } from '../../services/account/currentUser';
+import { afterPaint } from '../../services/afterPaint';
 import { silence } from '../../services/audio/audioFocus';
 import { interfaceSpeech } from '../../services/audio/interfaceSpeech';
 import { SLOW_RATE, takeSpeaker, type Speaker } from '../../services/audio/speaker';
@@ -79,7 +80,9 @@ export function useTrialAudio(
       onStart: durationMs => {
         drawn = withMouth ? { startedAt: Date.now(), rate, durationMs } : null;
         dispatch({ type: 'heard' });
-        update(() => ({ blocked: false, failed: false, drawn }));
+        if (drawn || state.blocked || state.failed) {
+          update(() => ({ blocked: false, failed: false, drawn }));
+        }
       },
     });
     if (outcome === 'stopped') {
@@ -96,6 +99,7 @@ export function useTrialAudio(
 
   async function prompt(): Promise<void> {
     const speaker = newSpeaker();
+    await afterPaint();
     // Someone who cannot read hears what to do, once per round.
     const isFirst = position === 0 && run.trialMs === 0;
     const outcome = isFirst ? await speaker.say(interfaceSpeech(instruction)) : 'finished';
@@ -106,6 +110,7 @@ export function useTrialAudio(
 
   async function answerWith(tone: Tone | null): Promise<void> {
     const speaker = newSpeaker();
+    await afterPaint();
     if (tone) {
       haptics.pulse(tone === 'right' ? 'right' : 'wrong');
     }

@@ -34,7 +34,7 @@ export function ProposedSetCard({
   const { wide } = usePageSize();
   const [open, setOpen] = useState(false);
   const area = t(`areas.${set.area}`);
-  const fillUpCount = set.items.filter(({ reason }) => reason.source === 'everyday').length;
+  const { fillUpCount } = set;
   return (
     <Card>
       <Row>

@@ -1,5 +1,6 @@
 import { reduceRun, type Run, type RunEvent } from '../../../domain/exercise/run';
 import type { Attempt } from '../../../domain/model/session';
+import { afterPaint } from '../afterPaint';
 import { createObservable, type Readable } from '../observable';
 import type { Round } from './storedPractice';
 
@@ -7,6 +8,7 @@ export type SaveRun = (run: Run, newAttempts: readonly Attempt[]) => Promise<voi
 
 /** Plays one round: applies events at once, and stores the result behind them. */
 export interface Runner extends Omit<Round, 'run'> {
+  /** Changes only when there is something new to show, not with the clock. */
   run: Readable<Run>;
   /** Set while the latest state could not be stored. */
   saveFailure: Readable<unknown>;
@@ -19,11 +21,12 @@ export function createRunner({ run: first, set, trials }: Round, saveRun: SaveRu
   const run = createObservable(first);
   const saveFailure = createObservable<unknown>(null);
   const unsaved: Attempt[] = [];
+  let current = first;
   let saved: Run | null = null;
   let saving = Promise.resolve();
 
   async function saveLatest(): Promise<void> {
-    const latest = run.get();
+    const latest = current;
     if (latest === saved) {
       return;
     }
@@ -44,13 +47,17 @@ export function createRunner({ run: first, set, trials }: Round, saveRun: SaveRu
   }
 
   function apply(event: RunEvent): void {
-    const before = run.get();
+    const before = current;
     const after = reduceRun(before, trials, event, Date.now());
     if (after.lastAttempt && after.lastAttempt !== before.lastAttempt) {
       unsaved.push(after.lastAttempt);
     }
-    run.set(after);
-    void save();
+    current = after;
+    if (after.step !== before.step || after.session.state !== before.session.state) {
+      run.set(after);
+    }
+    // A paused app may be killed at any moment, so that is stored without delay.
+    void (after.session.state === 'running' ? afterPaint().then(save) : save());
   }
 
   function dispatch(event: RunEvent): void {

@@ -1,0 +1,15 @@
+import { loadLibraryItems } from '../../backend/library/loadLibrary';
+import { buildItemIndex, type ItemIndex } from '../../domain/library/itemIndex';
+import type { Item } from '../../domain/model/item';
+
+/** The built-in library, loaded once for the tests of a file. */
+export function builtInSeed() {
+  const seed = {
+    index: undefined as unknown as ItemIndex,
+    word: (text: string): Item => seed.index.items.find(item => item.text === text)!,
+  };
+  beforeAll(async () => {
+    seed.index = buildItemIndex(await loadLibraryItems());
+  });
+  return seed;
+}

@@ -1,0 +1,100 @@
+import { articulationEffort } from '../../domain/language/articulation';
+import { readPastedList } from '../../domain/library/pastedList';
+import { searchItems } from '../../domain/library/search';
+import { INTERESTS } from '../../domain/model/interests';
+import { SEVERITIES } from '../../domain/model/patient';
+import { defaultSetSize, proposeProgramme } from '../../domain/proposals/programme';
+import { proposeItems } from '../../domain/proposals/propose';
+import { obstacleIn } from '../../domain/sets/playability';
+import { builtInSeed } from './seed';
+
+const seed = builtInSeed();
+
+test.each(INTERESTS)('%s gets a full, playable set at every severity in every area', interest => {
+  for (const severity of SEVERITIES) {
+    const programme = proposeProgramme(
+      { id: null, severity, interests: [interest], apraxia: false },
+      seed.index,
+    );
+    expect(programme).toHaveLength(4);
+    for (const { area, items, uncoveredInterests, fillUpCount } of programme) {
+      expect(new Set(items.map(({ item }) => item.id)).size).toBe(defaultSetSize(severity, area));
+      expect(items.filter(({ item }) => obstacleIn(area, item) !== null)).toEqual([]);
+      expect(uncoveredInterests).toEqual([]);
+      expect(
+        items.filter(({ reason }) => reason.interest === interest).length,
+      ).toBeGreaterThanOrEqual(3);
+      expect(fillUpCount).toBeLessThanOrEqual(
+        items.filter(({ reason }) => reason.source === 'everyday').length,
+      );
+      const unfit = items.filter(({ item }) =>
+        severity === 'severe'
+          ? item.type !== 'word' || item.syllables > 2
+          : severity === 'mild' && item.text === 'Apfel',
+      );
+      expect(unfit.map(({ item }) => item.text)).toEqual([]);
+    }
+  }
+});
+
+test('Mama is easier to say than Dose, Dose than Paket, and Paket than Strumpf', () => {
+  const efforts = ['Mama', 'Dose', 'Paket', 'Strumpf'].map(text =>
+    articulationEffort(seed.word(text)),
+  );
+  expect(efforts).toEqual([...new Set(efforts)].sort((a, b) => a - b));
+});
+
+test('results bring back a missed item and rest a mastered one', () => {
+  const context = {
+    patient: { id: 'patient', interests: ['Garten'], apraxia: false },
+    area: 'reading',
+    difficulty: 2,
+  } as const;
+  const [{ item: mastered }] = proposeItems(context, 8, seed.index).items;
+  const missed = seed.word('Gitarre');
+  const history = {
+    reading: {
+      [mastered.id]: [true, true, true, true, true],
+      [missed.id]: [false, true, false, false],
+    },
+  };
+  const { items } = proposeItems({ ...context, history }, 8, seed.index);
+  expect(items.find(({ item }) => item === missed)?.reason.source).toBe('missed');
+  expect(items.map(({ item }) => item)).not.toContain(mastered);
+});
+
+test.each(['Käse', 'KAESE', ' käs'])('searching "%s" finds Käse first', query => {
+  expect(searchItems({ query, patientId: null }, seed.index)[0].text).toBe('Käse');
+});
+
+test('filters narrow together', () => {
+  const found = searchItems(
+    {
+      patientId: null,
+      category: 'Tiere',
+      syllables: 1,
+      frequencyBand: seed.word('Hund').frequencyBand,
+      wordClass: 'noun',
+    },
+    seed.index,
+  );
+  expect(found).toContain(seed.word('Hund'));
+  expect(
+    found.filter(({ category, syllables }) => category !== 'Tiere' || syllables !== 1),
+  ).toEqual([]);
+  expect(searchItems({ patientId: null, source: 'own' }, seed.index)).toEqual([]);
+});
+
+test.each([
+  'Apfel\nKäse\nBello',
+  'apfel, KAESE; Bello',
+  '\uFEFFWort\r\n\r\n"Apfel"\t\r\nKa\u0308se \r\nBello\r\nApfel\r\n',
+  'Wortliste:\n1. der Apfel\n• Käse\n- Bello',
+])('pasted list %# reads like a clean one', pasted => {
+  const { entries } = readPastedList(pasted, { patientId: null, itemIds: [] }, seed.index);
+  expect(entries).toMatchObject([
+    { item: { text: 'Apfel' } },
+    { item: { text: 'Käse' } },
+    { kind: 'new', text: 'Bello' },
+  ]);
+});
