@@ -1,21 +1,15 @@
 import type { ReactElement } from 'react';
 import { ItemPicture } from '../common/ItemPicture';
 import { BigPlayButton } from './BigPlayButton';
-import { MouthPanel } from './mouth/MouthPanel';
+import { MouthPanel, type MouthPanelProps } from './mouth/MouthPanel';
 import { PictureChoice } from './PictureChoice';
 import { SpeakingTask } from './SpeakingTask';
 import { stageStyles } from './stageStyles';
-import type { TaskProps } from './taskProps';
 import { TextQuestion } from './TextQuestion';
 import { WritingTask } from './WritingTask';
 
-interface TaskStageProps extends TaskProps {
-  /** Null where the item has no video, undefined while it loads. */
-  videoUri: string | null | undefined;
-}
-
 /** The middle of the screen. In speaking the mouth joins the picture; elsewhere it takes the task's place. */
-export function TaskStage({ videoUri, ...task }: TaskStageProps): ReactElement {
+export function TaskStage({ videoUri, onVideoError, ...task }: MouthPanelProps): ReactElement {
   const { trial, step, audio } = task;
   if (step.phase === 'skipped') {
     return <ItemPicture photoKey={null} style={stageStyles.stretch} />;
@@ -23,7 +17,9 @@ export function TaskStage({ videoUri, ...task }: TaskStageProps): ReactElement {
   if (audio.blocked && !step.heard) {
     return <BigPlayButton onPress={() => audio.play()} />;
   }
-  const mouth = audio.mouthOpen ? <MouthPanel {...task} videoUri={videoUri} /> : null;
+  const mouth = audio.mouthOpen ? (
+    <MouthPanel {...task} videoUri={videoUri} onVideoError={onVideoError} />
+  ) : null;
   if (trial.task === 'speak') {
     return <SpeakingTask {...task} mouth={mouth} />;
   }

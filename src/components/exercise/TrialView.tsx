@@ -41,7 +41,10 @@ export function TrialView({ runner, run, patient }: TrialViewProps): ReactElemen
   const { position, step } = run;
   const trial = trialAt(trials, position);
 
-  const videoUri = useMediaUri(trial.item.videoKey);
+  // A video that this device cannot play counts as missing.
+  const [brokenKey, setBrokenKey] = useState<string | null>(null);
+  const { videoKey } = trial.item;
+  const videoUri = useMediaUri(videoKey === brokenKey ? null : videoKey);
   const hasVideo = videoUri !== null && trial.support.modelForm !== 'sentence';
   const mouth: MouthKind = hasVideo
     ? 'video'
@@ -110,7 +113,11 @@ export function TrialView({ runner, run, patient }: TrialViewProps): ReactElemen
             ref={instruction}
             {...instructionFor(set.area, trial, step, audio.blocked)}
           />
-          <TaskStage {...task} videoUri={hasVideo ? videoUri : null} />
+          <TaskStage
+            {...task}
+            videoUri={hasVideo ? videoUri : null}
+            onVideoError={() => setBrokenKey(videoKey)}
+          />
         </View>
         {cramped && footer}
       </ScrollView>

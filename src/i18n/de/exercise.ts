@@ -26,7 +26,6 @@ export const exercise = {
   help: { video: 'Mund', audio: 'Hören', firstLetter: 'Anfang', syllables: 'Silben' },
   animation: 'Animation',
   drawnMouth: 'Gezeichneter Mund',
-  noVideo: 'Das Video fehlt.',
   noSound: 'Der Ton fehlt.',
   summary: {
     score: '{{correct}} von {{total}} richtig',

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { Suspense, useState, type ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { mouthTrackKey, type MouthTrack } from '../../../../domain/model/mouth';
@@ -22,15 +22,21 @@ async function loadTrack(key: string): Promise<MouthTrack | null> {
   return text ? (JSON.parse(text) as MouthTrack) : null;
 }
 
-interface MouthPanelProps extends TaskProps {
+export interface MouthPanelProps extends TaskProps {
   /** Null where the item has no video, undefined while it loads. */
   videoUri: string | null | undefined;
+  onVideoError: () => void;
 }
 
 /** A filmed mouth where there is one, and otherwise the drawn one. */
-export function MouthPanel({ trial, audio, dispatch, videoUri }: MouthPanelProps): ReactElement {
+export function MouthPanel({
+  trial,
+  audio,
+  dispatch,
+  videoUri,
+  onVideoError,
+}: MouthPanelProps): ReactElement {
   const { t } = useTranslation();
-  const [brokenUri, setBrokenUri] = useState<string>();
   const trackKey = mouthTrackKey(trial.support.model.speechKey);
   const isDrawn = videoUri === null;
   const { data: track } = useQuery({
@@ -51,26 +57,20 @@ export function MouthPanel({ trial, audio, dispatch, videoUri }: MouthPanelProps
               label={t('exercise.drawnMouth')}
             />
           )}
-          {videoUri && videoUri !== brokenUri && (
+          {videoUri && (
             <Suspense>
               <VideoClip
                 uri={videoUri}
                 rate={audio.rate}
                 playCount={audio.videoPlays}
                 onEnd={() => dispatch({ type: 'touched' })}
-                onError={() => setBrokenUri(videoUri)}
+                onError={onVideoError}
               />
             </Suspense>
           )}
         </View>
         <Row style={styles.caption}>
-          <AppText variant="muted">
-            {isDrawn
-              ? t('exercise.animation')
-              : videoUri && videoUri === brokenUri
-                ? t('exercise.noVideo')
-                : ''}
-          </AppText>
+          <AppText variant="muted">{isDrawn ? t('exercise.animation') : ''}</AppText>
         </Row>
         {trial.task !== 'speak' && (
           <ActionButton
