@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
 import { getISOWeek } from 'date-fns/getISOWeek';
 import { getISOWeekYear } from 'date-fns/getISOWeekYear';
-import { lightFormat } from 'date-fns/lightFormat';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { Day } from '../model/session';
 
@@ -9,7 +9,7 @@ export const CHART_WEEKS = 8;
 
 /** The date on this machine's clock. Only the patient's device may derive a practice day with it. */
 export function localDay(moment: Date | number): Day {
-  return lightFormat(moment, 'yyyy-MM-dd');
+  return formatISO(moment, { representation: 'date' });
 }
 
 /** Noon, so that no time zone or clock change moves the date. */

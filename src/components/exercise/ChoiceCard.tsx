@@ -37,7 +37,7 @@ export function ChoiceCard({
   return (
     <Tappable
       aria-label={mark ? t(mark.label, { label }) : label}
-      disabled={mark === MARKS.wrong}
+      disabled={isOut || isSolution}
       onPress={() => onChoose(choice)}
       style={[styles.card, style, mark && { borderColor: mark.color }]}
     >
