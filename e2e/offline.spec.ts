@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { button, NO_EXERCISES_YET, openSignedIn, tap } from './support/device';
-import { answerRight, picture, storedPractice } from './support/exercise';
+import { answerRight, picture, stored, storedPractice } from './support/exercise';
 import { expect, test } from './support/fixtures';
 
 /** Waits until the app and the set's media are on the device. */
@@ -20,6 +20,7 @@ test('acceptance 8', async ({ therapist, openAsPatient, openAsTherapist }) => {
   await page.reload();
   await tap(button(page, /Üben starten/));
   await answerRight(page, set, await therapist.item('Apfel'));
+  await stored(page);
   await page.reload();
   await answerRight(page, set, await therapist.item('Hund'));
   await expect(page.getByText('2 von 2 richtig')).toBeVisible();

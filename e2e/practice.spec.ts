@@ -8,6 +8,7 @@ import {
   listen,
   picture,
   pictures,
+  stored,
   storedPractice,
   wrongPicture,
 } from './support/exercise';
@@ -188,6 +189,7 @@ test('a killed app goes on in mid-item, and a long pause abandons the session', 
   await tap(wrongPicture(page, 'Hund'));
   await expect(button(page, 'Noch ein Versuch.')).toBeVisible();
 
+  await stored(page);
   await page.goto(server.url);
   await tap(button(page, /Weiter üben/));
   await expect(button(page, /, falsch$/)).toBeVisible();
@@ -236,6 +238,7 @@ test('a long set offers a rest after ten items, and plays by keyboard alone', as
     await press('Enter');
   }
   await expect(page.getByText('Möchten Sie kurz ausruhen?')).toBeVisible();
+  await expect(button(page, 'Weiter üben')).toBeFocused();
   await press('Enter');
   await expect(picture(page, words[10].text)).toBeVisible();
 });

@@ -95,6 +95,11 @@ export async function answerRight(
   }
 }
 
+/** A tap's result is stored just after its paint; a test that kills the app waits for that. */
+export async function stored(page: Page): Promise<void> {
+  await page.waitForTimeout(600);
+}
+
 /** What the server holds of a patient's practice, by their own data export. */
 export function storedPractice(
   patient: TestClient,
