@@ -7,7 +7,7 @@ FROM node:20-bookworm-slim
 RUN apt-get update \
   && apt-get install -y --no-install-recommends ffmpeg postgresql-client \
   && rm -rf /var/lib/apt/lists/* \
-  && install -d -o node -g node -m 700 /data
+  && install -d -o node -g node -m 700 /data /deletions
 WORKDIR /app
 COPY --from=build /app/package.json ./
 COPY --from=build /app/node_modules node_modules
@@ -15,6 +15,6 @@ COPY --from=build /app/dist dist
 COPY --from=build /app/library library
 COPY --from=build /app/backend/media/voiceWorker.mjs backend/media/
 USER node
-ENV DATA_DIR=/data
+ENV DATA_DIR=/data DELETIONS_DIR=/deletions
 EXPOSE 8480
 ENTRYPOINT ["node", "dist/server/cli.mjs"]

@@ -13,7 +13,7 @@ services:
       DATABASE_URL: postgres://sprachweg:${DB_PASSWORD:?}@database/sprachweg
       # Only the proxy can reach this service, from a private address.
       TRUSTED_PROXIES: uniquelocal
-    volumes: ['media:/data']
+    volumes: ['media:/data', 'deletions:/deletions']
     depends_on:
       database: { condition: service_healthy }
     restart: unless-stopped
@@ -32,4 +32,5 @@ services:
 volumes:
   certificates:
   media:
+  deletions:
   database:
