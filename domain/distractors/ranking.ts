@@ -66,7 +66,7 @@ const COST = {
 
 /** How far a candidate is from what its role asks, in steps of meaning. */
 const MISFIT: Record<Role, (nearness: number, likeness: () => number) => number> = {
-  unrelated: (nearness, likeness) => nearness + (nearness < 1 && likeness() > 0.55 ? 1 : 0),
+  unrelated: (nearness, likeness) => nearness + (nearness < 1 && likeness() > 0.45 ? 1 : 0),
   looselyRelated: nearness =>
     nearness < NEARNESS.category ? 4 - nearness : Math.floor(nearness - NEARNESS.category) * 0.5,
   category: nearness => {

@@ -4,7 +4,7 @@ import { AREAS } from '../model/practiceSet';
 import { isVisibleTo, obstacleIn } from '../sets/playability';
 import { derived, groupedBy } from './derived';
 import { itemsWithIds, type ItemIndex } from './itemIndex';
-import { contentWords, foldQuickly, namesOf, withoutUmlauts } from './names';
+import { contentWords, foldQuickly, nameOf, namesOf, withoutUmlauts } from './names';
 
 /** The items that suit an interest, each with how loosely it does: 0 is the best. */
 export type InterestMatches = ReadonlyMap<Item, number>;
@@ -17,7 +17,7 @@ const itemsByTag = derived((index: ItemIndex) => groupedBy(index.items, item => 
 const itemsByGroup = derived((index: ItemIndex) =>
   groupedBy(index.items, item => [item.category, item.subcategory ?? item.category]),
 );
-const plainNamesOf = derived((item: Item) => withoutUmlauts(namesOf(item).join(' ')));
+const plainNameOf = derived((item: Item) => withoutUmlauts(nameOf(item)));
 
 /** Finds a word in plain folded text, inflected or as part of a compound. */
 function patternFor(word: string): RegExp {
@@ -49,7 +49,7 @@ function findMatches(folded: string, index: ItemIndex): InterestMatches {
   const plain = withoutUmlauts(folded);
   const patterns = contentWords(plain).map(patternFor);
   const isNamedIn = (text: string): boolean => patterns.some(pattern => pattern.test(text));
-  const named = index.items.filter(item => isNamedIn(plainNamesOf(item)));
+  const named = index.items.filter(item => isNamedIn(plainNameOf(item)) || namesOf(item).includes(folded));
   const namedIds = new Set(named.map(item => item.id));
   for (const item of named) {
     add(item, LOOSENESS.named);

@@ -42,7 +42,9 @@ function bodyRows(lines: string[]): string[][] {
     if (wordColumn >= 0 && header.filter(cell => cell.trim() !== '').length === 1) {
       return body.map(cellsOf);
     }
-    if (wordColumn >= 0 && position === lines.findIndex(row => columnsOf(row).length > 1)) {
+    // A spreadsheet pads a title above the header with empty cells.
+    const isTitle = (row: string): boolean => columnsOf(row).filter(cell => cell.trim()).length < 2;
+    if (wordColumn >= 0 && lines.slice(0, position).every(isTitle)) {
       const articleColumn = header.findIndex(cell => ARTICLE_HEADER.test(foldText(cell)));
       if (body.length > 0 && body.every(row => columnsOf(row).length > wordColumn)) {
         return body.map(columnsOf).map(row => [row[articleColumn] ?? '', row[wordColumn] ?? '']);
