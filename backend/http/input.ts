@@ -27,6 +27,10 @@ export function parseInput<Value>(schema: Schema<Value>, input: unknown): Value 
     if (ValidationError.isError(error)) {
       throw invalidInput(error.message.slice(0, MESSAGE_LENGTH));
     }
+    // yup's lowercase() throws on an object or a list.
+    if (error instanceof TypeError) {
+      throw invalidInput('A field has the wrong type.');
+    }
     throw error instanceof RangeError ? invalidInput('The body is nested too deeply.') : error;
   }
 }
