@@ -1,4 +1,5 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+import type { PracticeSet } from '../domain/model/practiceSet';
 import {
   areaTile,
   button,
@@ -11,6 +12,19 @@ import { answerRight } from './support/exercise';
 import { expect, test } from './support/fixtures';
 
 const SHOWN_CODE = /^[A-HJ-NP-Z2-9]{4} [A-HJ-NP-Z2-9]{4}$/;
+
+/** The server carries out the next such call, but its answer never reaches the page. */
+async function loseNextAnswer(page: Page, method: string, path: string): Promise<void> {
+  let lost = false;
+  await page.route(`**${path}`, async route => {
+    if (lost || route.request().method() !== method) {
+      return route.fallback();
+    }
+    lost = true;
+    await route.fetch();
+    await route.abort();
+  });
+}
 
 test('acceptance 1', async ({ server, newDevice }) => {
   const page = await newDevice();
@@ -169,4 +183,93 @@ test('a therapist names the practice, sees a deletion request, and signs a devic
   await expect(page.getByText(/Praxis am Markt/)).toBeVisible();
   await tap(button(device, 'Noch einmal nachsehen'));
   await expect(device.getByText('Sie wurden abgemeldet.')).toBeVisible();
+});
+
+test('accepting again after a lost answer assigns each ticked set once, and no other', async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  const patient = await therapist.addPatient();
+  const page = await openAsTherapist(`/app/vorschlag/${patient.id}`);
+  await loseNextAnswer(page, 'POST', '/sets');
+  await button(page, '4 Sets zuweisen').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await page.getByRole('checkbox', { name: /^Verstehen/ }).click();
+  await button(page, '3 Sets zuweisen').click();
+  await expect(button(page, 'Zurückziehen')).toHaveCount(3);
+  const sets: PracticeSet[] = (await therapist.client.ok('GET', '/sets')).sets;
+  expect(sets.map(({ area, status }) => `${area} ${status}`).sort()).toEqual([
+    'reading assigned',
+    'speaking assigned',
+    'understanding draft',
+    'writing assigned',
+  ]);
+});
+
+test('a proposed set changed in the builder is assigned as changed, and the invite follows', async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  const page = await openAsTherapist('/app/stammdaten');
+  await page.getByLabel('Pseudonym').fill('Herr K');
+  await page.getByRole('radio', { name: 'Schwer' }).click();
+  await button(page, 'Speichern').click();
+  await button(page, 'Lesen ansehen').click();
+  await button(page, 'Frei bearbeiten').click();
+  await page.getByRole('textbox').fill('Giraffe');
+  await page
+    .getByRole('checkbox', { name: /^Giraffe/ })
+    .first()
+    .click();
+  await button(page, 'Als Entwurf').click();
+  await expect(page.getByRole('checkbox', { name: /^Lesen.*9 Aufgaben/ })).toBeVisible();
+  await button(page, '4 Sets zuweisen').click();
+  await expect(page.getByText(SHOWN_CODE)).toBeVisible();
+
+  const sets: PracticeSet[] = (await therapist.client.ok('GET', '/sets')).sets;
+  expect(sets.map(({ status }) => status)).toEqual(Array(4).fill('assigned'));
+  expect(sets.find(({ area }) => area === 'reading')?.itemIds).toContain(
+    (await therapist.item('Giraffe')).id,
+  );
+});
+
+test('a deletion whose answer was lost can be finished, and takes own items along', async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  const { id } = await therapist.addPatient();
+  await therapist.client.ok('POST', '/items', { type: 'word', text: 'Bello', patientId: id });
+  const page = await openAsTherapist('/app/material');
+  await expect(page.getByText('Bello')).toBeVisible();
+  await page.getByRole('tab', { name: 'Patienten' }).click();
+  await button(page, /^Herr K/).click();
+  await loseNextAnswer(page, 'DELETE', `/patients/${id}`);
+  await page.route('**/items*', route => route.abort());
+  for (const step of ['Bearbeiten', 'Patient löschen', 'Endgültig löschen']) {
+    await button(page, step).click();
+  }
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await button(page, 'Endgültig löschen').click();
+  await expect(page.getByText('Legen Sie Ihren ersten Patienten an.')).toBeVisible();
+  await page.getByRole('tab', { name: 'Material' }).click();
+  await expect(page.getByText('Bello')).toHaveCount(0);
+});
+
+test('one of a hundred patients is found by search; archived sets are folded away', async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  for (let number = 1; number < 100; number++) {
+    await therapist.addPatient({ pseudonym: `Herr ${number}` });
+  }
+  const patient = await therapist.addPatient({ pseudonym: 'Zaunkönig' });
+  await therapist.assign(patient, ['Apfel'], { area: 'reading', name: 'Obst', status: 'archived' });
+  const page = await openAsTherapist();
+  await page.getByLabel('Patienten suchen').fill('KOENIG');
+  await expect(button(page, /Noch nicht geübt/)).toHaveCount(1);
+  await button(page, /^Zaunkönig/).click();
+  await expect(button(page, 'Archiv zeigen (1)')).toBeVisible();
+  await expect(button(page, /^Obst/)).toHaveCount(0);
+  await button(page, 'Archiv zeigen (1)').click();
+  await expect(button(page, /^Obst/)).toBeVisible();
 });

@@ -40,7 +40,9 @@ export function PatientEditor({ patient }: PatientEditorProps): ReactElement {
   });
   const values = watch();
   const edited = { shouldDirty: true };
-  const { question, allowLeaving } = useLeaveGuard(formState.isDirty);
+  const { question, allowLeaving } = useLeaveGuard(
+    formState.isDirty || typedInterest.trim() !== '',
+  );
 
   const save = useMutation({
     mutationFn: (input: PatientInput) =>

@@ -1,106 +1,71 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as randomUuid } from 'uuid';
-import type { ItemIndex } from '../../../domain/library/itemIndex';
-import { LIMITS } from '../../../domain/limits';
-import type { Patient } from '../../../domain/model/patient';
-import { proposeProgramme, type ProposedSet } from '../../../domain/proposals/programme';
-import { proposeSwap } from '../../../domain/proposals/propose';
-import type { ItemHistory, ProposedItem } from '../../../domain/proposals/types';
+import { itemsWithIds } from '../../../domain/library/itemIndex';
+import { materialOf } from '../../../domain/proposals/levelFit';
+import { isFillUp } from '../../../domain/proposals/shortlist';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { createSet } from '../../services/sets';
+import { useTherapistNavigation } from '../../hooks/useTherapistNavigation';
 import { DrawingsNote } from '../builder/DrawingsNote';
 import { ActionButton } from '../common/ActionButton';
 import { FailureNotice } from '../common/FailureNotice';
+import { Notice } from '../common/Notice';
 import { PageFrame } from '../common/PageFrame';
 import { flex, Row } from '../common/Row';
+import { ProposedItemRow } from './ProposedItemRow';
 import { ProposedSetCard } from './ProposedSetCard';
+import { useProgramme, type PlannedSet, type ProgrammeSource } from './useProgramme';
 
-/** Its id is made here, so that accepting again after a failure adds nothing twice. */
-type PlannedSet = ProposedSet & { id: string; included: boolean; rejectedIds: string[] };
-
-interface ProgrammeEditorProps {
-  patient: Patient;
-  index: ItemIndex;
-  history: ItemHistory;
+interface ProgrammeEditorProps extends ProgrammeSource {
   onDone: () => void;
 }
 
-export function ProgrammeEditor({
-  patient,
-  index,
-  history,
-  onDone,
-}: ProgrammeEditorProps): ReactElement {
+export function ProgrammeEditor({ onDone, ...source }: ProgrammeEditorProps): ReactElement {
   const { t } = useTranslation();
-  const [sets, setSets] = useState(() =>
-    proposeProgramme(patient, index, history).map((set): PlannedSet => ({
-      ...set,
-      id: randomUuid(),
-      included: true,
-      rejectedIds: [],
-    })),
+  const navigation = useTherapistNavigation();
+  const { patient, index } = source;
+  const programme = useProgramme(source);
+  const { sets, busy } = programme;
+  const { question, allowLeaving } = useLeaveGuard(
+    sets.some(set => set.rejectedIds.length > 0 && !set.movedToBuilder),
   );
-  const { question, allowLeaving } = useLeaveGuard(sets.some(set => set.rejectedIds.length > 0));
-  const included = sets.filter(set => set.included);
-  const topic = patient.interests.slice(0, 2).join(', ') || t('therapist.programme.everyday');
+  const includedCount = sets.filter(set => set.included).length;
 
-  const accept = useMutation({
-    mutationFn: async () => {
-      for (const { id, area, difficulty, distractors, items } of included) {
-        const name = t('therapist.programme.setName', { area: t(`areas.${area}`), topic }).slice(
-          0,
-          LIMITS.setNameLength,
-        );
-        const itemIds = items.map(({ item }) => item.id);
-        await createSet({
-          id,
-          patientId: patient.id,
-          name,
-          area,
-          difficulty,
-          distractors,
-          itemIds,
-          waitingItemIds: [],
-          vetoes: {},
-          status: 'assigned',
-        });
-      }
-    },
-    onSuccess: () => {
-      allowLeaving();
-      onDone();
-    },
-  });
-
-  const change = (set: PlannedSet, changes: Partial<PlannedSet>): void =>
-    setSets(sets.map(other => (other === set ? { ...set, ...changes } : other)));
-
-  function replace(set: PlannedSet, itemId: string, replacement: ProposedItem[]): void {
-    const items = set.items.flatMap(proposed =>
-      proposed.item.id === itemId ? replacement : [proposed],
+  function setCard(set: PlannedSet): ReactElement {
+    const copy = programme.builderCopyOf(set);
+    const openBuilder = (): void =>
+      navigation.navigate('SetBuilder', { patientId: patient.id, setId: set.id });
+    const fillUps = set.items.filter(({ item, reason }) =>
+      isFillUp({ source: reason.source, material: materialOf(item) }),
     );
-    change(set, { items, rejectedIds: [...set.rejectedIds, itemId] });
-  }
-
-  function swap(set: PlannedSet, itemId: string): void {
-    const { area, difficulty, rejectedIds, items } = set;
-    const other = proposeSwap(
-      {
-        patient,
-        area,
-        difficulty,
-        rejectedIds,
-        history,
-        itemIds: items.map(({ item }) => item.id),
-      },
-      itemId,
-      index,
+    return (
+      <ProposedSetCard
+        key={set.id}
+        area={(copy ?? set).area}
+        difficulty={(copy ?? set).difficulty}
+        items={copy ? itemsWithIds(index, copy.itemIds) : set.items.map(({ item }) => item)}
+        fillUpCount={patient.interests.length > 0 && !copy ? fillUps.length : 0}
+        included={set.included}
+        onInclude={included => programme.include(set, included)}
+        onOpenElsewhere={set.movedToBuilder ? openBuilder : undefined}
+      >
+        {set.items.map(proposed => (
+          <ProposedItemRow
+            key={proposed.item.id}
+            proposed={proposed}
+            removable={set.items.length > 1}
+            onSwap={() => programme.swap(set, proposed.item.id)}
+            onRemove={() => programme.remove(set, proposed.item.id)}
+          />
+        ))}
+        <ActionButton
+          label={t('therapist.programme.openBuilder')}
+          icon="view-grid-plus-outline"
+          tone="outline"
+          disabled={busy}
+          onPress={() => programme.moveToBuilder(set, openBuilder)}
+        />
+      </ProposedSetCard>
     );
-    if (other) {
-      replace(set, itemId, [other]);
-    }
   }
 
   return (
@@ -108,31 +73,35 @@ export function ProgrammeEditor({
       title={t('therapist.programme.title', { pseudonym: patient.pseudonym })}
       footer={
         <>
-          <FailureNotice error={accept.error} />
+          <FailureNotice error={programme.failure} />
+          {programme.swapFoundNothing && (
+            <Notice tone="caution" text={t('therapist.programme.noSwap')} />
+          )}
           <Row>
-            <ActionButton label={t('therapist.programme.skip')} tone="outline" onPress={onDone} />
             <ActionButton
-              label={t('therapist.programme.accept', { count: included.length })}
+              label={t('therapist.programme.skip')}
+              tone="outline"
+              disabled={busy}
+              onPress={onDone}
+            />
+            <ActionButton
+              label={t('therapist.programme.accept', { count: includedCount })}
               icon="check"
-              disabled={included.length === 0}
-              busy={accept.isPending}
+              disabled={includedCount === 0}
+              busy={busy}
               style={flex.fill}
-              onPress={accept.mutate}
+              onPress={() =>
+                programme.accept(() => {
+                  allowLeaving();
+                  onDone();
+                })
+              }
             />
           </Row>
         </>
       }
     >
-      {sets.map(set => (
-        <ProposedSetCard
-          key={set.id}
-          set={set}
-          included={set.included}
-          onInclude={on => change(set, { included: on })}
-          onSwap={itemId => swap(set, itemId)}
-          onRemove={itemId => replace(set, itemId, [])}
-        />
-      ))}
+      {sets.map(setCard)}
       <DrawingsNote />
       {question}
     </PageFrame>

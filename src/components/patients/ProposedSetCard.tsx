@@ -1,11 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { itemLabel } from '../../../domain/model/item';
-import type { ProposedSet } from '../../../domain/proposals/programme';
+import { itemLabel, type Item } from '../../../domain/model/item';
+import type { Area } from '../../../domain/model/practiceSet';
 import { usePageSize } from '../../hooks/usePageSize';
 import { space } from '../../theme';
-import { reasonText } from '../builder/reasonText';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -15,84 +14,67 @@ import { Notice } from '../common/Notice';
 import { flex, Row } from '../common/Row';
 
 interface ProposedSetCardProps {
-  set: ProposedSet;
+  area: Area;
+  difficulty: number;
+  items: Item[];
+  fillUpCount: number;
   included: boolean;
   onInclude: (included: boolean) => void;
-  onSwap: (itemId: string) => void;
-  onRemove: (itemId: string) => void;
+  /** In place of unfolding. */
+  onOpenElsewhere?: () => void;
+  /** Shown when unfolded. */
+  children: ReactNode;
 }
 
 /** Folded, the pictures give the gist; unfolded, each item shows its reason and can be changed. */
 export function ProposedSetCard({
-  set,
+  area,
+  difficulty,
+  items,
+  fillUpCount,
   included,
   onInclude,
-  onSwap,
-  onRemove,
+  onOpenElsewhere,
+  children,
 }: ProposedSetCardProps): ReactElement {
   const { t } = useTranslation();
   const { wide } = usePageSize();
-  const [open, setOpen] = useState(false);
-  const area = t(`areas.${set.area}`);
-  const { fillUpCount } = set;
+  const [unfolded, setUnfolded] = useState(false);
+  const open = unfolded && !onOpenElsewhere;
+  const areaName = t(`areas.${area}`);
   return (
     <Card>
       <Row>
         <View style={flex.fill}>
           <CheckRow
-            label={area}
+            label={areaName}
             hint={t('therapist.programme.summary', {
-              level: set.difficulty,
-              tasks: t('common.tasks', { count: set.items.length }),
+              level: difficulty,
+              tasks: t('common.tasks', { count: items.length }),
             })}
             checked={included}
             onChange={onInclude}
           />
         </View>
         <ActionButton
-          label={t(open ? 'therapist.programme.hide' : 'therapist.programme.show', { area })}
+          label={t(`therapist.programme.${open ? 'hide' : 'show'}`, { area: areaName })}
           icon={open ? 'chevron-up' : 'pencil'}
           iconOnly={!wide}
           tone="soft"
-          onPress={() => setOpen(!open)}
+          onPress={onOpenElsewhere ?? (() => setUnfolded(!open))}
         />
       </Row>
       {open ? (
-        set.items.map(({ item, reason }) => (
-          <Row key={item.id} wrap>
-            <ItemPicture photoKey={item.photoKey} size={64} />
-            <View style={styles.wording}>
-              <AppText variant="bold">{itemLabel(item)}</AppText>
-              <AppText variant="muted">{reasonText(reason)}</AppText>
-            </View>
-            <Row style={styles.actions}>
-              <ActionButton
-                label={t('therapist.programme.swap', { text: itemLabel(item) })}
-                icon="swap-horizontal"
-                iconOnly
-                tone="soft"
-                onPress={() => onSwap(item.id)}
-              />
-              <ActionButton
-                label={t('therapist.programme.remove', { text: itemLabel(item) })}
-                icon="close"
-                iconOnly
-                tone="outline"
-                disabled={set.items.length === 1}
-                onPress={() => onRemove(item.id)}
-              />
-            </Row>
-          </Row>
-        ))
+        children
       ) : (
         <>
           <Row wrap style={styles.pictures}>
-            {set.items.map(({ item }) => (
+            {items.map(item => (
               <ItemPicture key={item.id} photoKey={item.photoKey} size={wide ? 54 : 48} />
             ))}
           </Row>
           <AppText variant="muted" numberOfLines={2}>
-            {set.items.map(({ item }) => itemLabel(item)).join(' · ')}
+            {items.map(itemLabel).join(' · ')}
           </AppText>
         </>
       )}
@@ -103,8 +85,4 @@ export function ProposedSetCard({
   );
 }
 
-const styles = StyleSheet.create({
-  wording: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
-  actions: { marginLeft: 'auto' },
-  pictures: { gap: space.xs },
-});
+const styles = StyleSheet.create({ pictures: { gap: space.xs } });

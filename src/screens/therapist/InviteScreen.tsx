@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { inviteLink, isLoopbackAddress } from '../../../domain/inviteCode';
+import { formatInviteCode, inviteLink, isLoopbackAddress } from '../../../domain/inviteCode';
 import { ActionButton } from '../../components/common/ActionButton';
 import { FailureNotice } from '../../components/common/FailureNotice';
 import { Notice } from '../../components/common/Notice';
@@ -12,6 +12,7 @@ import { TextField } from '../../components/common/TextField';
 import { InviteSheet } from '../../components/patients/InviteSheet';
 import { WithPatient } from '../../components/patients/WithPatient';
 import { printer } from '../../device/printer';
+import { dateText } from '../../i18n/dateText';
 import type { TherapistScreenProps } from '../../navigation/routes';
 import { currentUser } from '../../services/account/currentUser';
 import { freshInviteQuery, holdFreshInvite, renewInvite } from '../../services/patients';
@@ -38,7 +39,15 @@ export function InviteScreen({ navigation, route }: TherapistScreenProps<'Invite
           icon={PRINT_LOOK.icon}
           tone="soft"
           style={flex.fill}
-          onPress={() => printer.print(link)}
+          onPress={() =>
+            printer.print(
+              t('therapist.invite.message', {
+                link,
+                code: formatInviteCode(invite.inviteCode),
+                date: dateText(invite.inviteExpiresAt),
+              }),
+            )
+          }
         />
       )}
       <ActionButton
@@ -54,7 +63,7 @@ export function InviteScreen({ navigation, route }: TherapistScreenProps<'Invite
       {({ pseudonym }) => (
         <PageFrame
           title={t('therapist.invite.title', { pseudonym })}
-          maxWidth={800}
+          maxWidth={680}
           footer={footer}
         >
           {invite && <InviteSheet invite={invite} serverAddress={serverAddress} />}
