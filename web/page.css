@@ -66,6 +66,11 @@ body {
 
   #print-copy > * {
     margin-bottom: 16px;
+  }
+
+  /* The second level holds the cards of a grid, which may itself be longer than a page. */
+  #print-copy > *,
+  #print-copy > * > * {
     break-inside: avoid;
     box-shadow: none;
   }
