@@ -46,6 +46,8 @@ test('the demo has three sample patients, and a new device shows the history', a
     await page.goto(`${demo.url}/app/bericht/${patients[0].id}`);
     await expect(page.getByText('Sprechen (selbst bewertet)', { exact: true })).toBeVisible();
     await expectAccessible(page, 'DemoReport');
+    await page.evaluate(() => dispatchEvent(new Event('beforeprint')));
+    await expect(page.locator('#print-copy')).toContainText('Auszug: 6 von');
 
     const device = await newDevice({ reducedMotion: 'reduce' });
     await openSignedIn(device, demo, (await demo.redeem('ABCD2345')).account);

@@ -104,6 +104,8 @@ test.each([
   ['POST', '/patients', { pseudonym: 'x'.repeat(41), severity: 'mild' }],
   ['POST', '/patients', { pseudonym: 'x', severity: 'fatal' }],
   ['POST', '/patients', [[]]],
+  ['POST', '/patients', { id: {}, pseudonym: 'x', severity: 'mild' }],
+  ['POST', '/auth/therapist/code', { email: [] }],
   ['PATCH', '/sets/:id', { itemIds: [] }],
   ['PATCH', '/sets/:id', { difficulty: 6 }],
   [

@@ -3,6 +3,7 @@ import { visemesOf } from '../../domain/mouth/visemeOf';
 import type { TimedSound, Utterance } from './voice';
 
 const STOP = /^[pbtdkɡ]/;
+const VOWEL = /^[aɑeɛiɪoɔuʊyʏøœəɐɜ]/;
 const LONGEST_CLOSURE_MS = 60;
 const SILENCE = 250;
 /** A shorter gap, such as a glottal stop, does not bring the mouth to rest. */
@@ -44,7 +45,9 @@ function spansOf(utterance: Utterance, durationMs: number): Span[] {
 }
 
 function shapesOf(span: Span, index: number, spans: readonly Span[]): Viseme[] {
-  const own = visemesOf(span.ipa);
+  // Before a vowel, as in "Strumpf", the synthesiser's ɾ is a consonant.
+  const opensSyllable = span.ipa === 'ɾ' && VOWEL.test(spans[index + 1]?.ipa ?? '');
+  const own = visemesOf(opensSyllable ? 'ʁ' : span.ipa);
   if (own.length > 0) {
     return own.slice(0, 2);
   }

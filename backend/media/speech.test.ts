@@ -32,6 +32,7 @@ test.each([
   ['Pfau', 'P F A U'],
   ['neu', 'N O I'],
   ['ich', 'I J'],
+  ['Strumpf', 'SCH T R U M P F'],
 ])('%s shows %s', async (word, shapes) => {
   expect(await shapesOf(word)).toBe(`rest ${shapes} rest`);
 });

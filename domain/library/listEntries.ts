@@ -46,7 +46,9 @@ function bodyRows(lines: string[]): string[][] {
     const isTitle = (row: string): boolean => columnsOf(row).filter(cell => cell.trim()).length < 2;
     if (wordColumn >= 0 && lines.slice(0, position).every(isTitle)) {
       const articleColumn = header.findIndex(cell => ARTICLE_HEADER.test(foldText(cell)));
-      if (body.length > 0 && body.every(row => columnsOf(row).length > wordColumn)) {
+      // Without rows, only a second known heading tells a header from a list that begins with "Wort".
+      const isTable = body.length > 0 || articleColumn >= 0;
+      if (isTable && body.every(row => columnsOf(row).length > wordColumn)) {
         return body.map(columnsOf).map(row => [row[articleColumn] ?? '', row[wordColumn] ?? '']);
       }
     }
@@ -99,7 +101,7 @@ function withoutLabel(cell: string): string {
 /** The entries of a list as it comes from Word or Excel, without its marks, numbers and header. */
 export function listEntries(pasted: string, isKnown: (text: string) => boolean): string[] {
   const lines = pasted
-    .normalize('NFC')
+    .normalize('NFKC')
     .replace(/[\p{Cf}\p{Cc}]/gu, mark => (/[\t-\r\u0085]/.test(mark) ? mark : ''))
     .split(LINE_BREAK)
     .filter(line => /\p{L}/u.test(line) && !/^\s*(sep=.$|# )/.test(line));

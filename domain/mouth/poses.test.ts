@@ -51,3 +51,10 @@ test('a recording twice as long reaches each shape twice as late', () => {
   expect(poseAt(track, 300, 800)).toEqual(poseAt(track, 150, 400));
   expect(poseAt(track, 300, 800).open).toBe(1);
 });
+
+test('the lips stay rounded through the "Stru" of Strumpf', () => {
+  const track = trackOf(['SCH', 'T', 'R', 'U'], 100);
+  for (let ms = 50; ms <= 350; ms += 10) {
+    expect(poseAt(track, ms, null).round).toBeGreaterThan(0.5);
+  }
+});

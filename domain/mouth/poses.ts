@@ -60,8 +60,9 @@ const GLIDE_SHARE = 0.4;
 function poseOfCue(cues: readonly MouthCue[], index: number): MouthPose {
   const viseme = cues[index]?.viseme ?? 'rest';
   const pose = { ...REST, ...SHAPES[viseme] };
+  const next = cues.slice(index + 1).find(cue => !TONGUE_SOUNDS.includes(cue.viseme));
   const round = TONGUE_SOUNDS.includes(viseme)
-    ? ANTICIPATION * (SHAPES[cues[index + 1]?.viseme ?? 'rest'].round ?? 0)
+    ? ANTICIPATION * (SHAPES[next?.viseme ?? 'rest'].round ?? 0)
     : 0;
   return round > 0 ? { ...pose, round, spread: 0 } : pose;
 }

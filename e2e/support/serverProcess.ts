@@ -39,7 +39,15 @@ export class ServerProcess {
     const port = this.url ? new URL(this.url).port : '0';
     const { PATH, WEB_DIR, LIBRARY_MEDIA } = process.env;
     const child = spawn(process.execPath, [...COMMAND, this.mode], {
-      env: { PATH, WEB_DIR, LIBRARY_MEDIA, PORT: port, DATA_DIR: this.dataDir },
+      // Half a day ahead of the browsers' Berlin, so that no figure can lean on the server's date.
+      env: {
+        TZ: 'Pacific/Kiritimati',
+        PATH,
+        WEB_DIR,
+        LIBRARY_MEDIA,
+        PORT: port,
+        DATA_DIR: this.dataDir,
+      },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     this.child = child;

@@ -5,7 +5,7 @@ import { buildItemIndex } from '../../domain/library/itemIndex';
 import type { Item } from '../../domain/model/item';
 import { LEVELS } from '../../domain/model/practiceSet';
 import { obstacleIn } from '../../domain/sets/playability';
-import { makeOwnItem, makeSet } from '../../domain/testing/items';
+import { makeItem, makeOwnItem, makeSet } from '../../domain/testing/items';
 import { builtInSeed } from './seed';
 
 const seed = builtInSeed();
@@ -83,7 +83,11 @@ test.each([
   ['Hand', 'Finger', true],
   ['Rad', 'Fahrrad', true],
   ['Maus', 'Computermaus', true],
+  ['Salz', 'Zucker', true],
+  ['Frosch', 'Kröte', true],
   ['Apfel', 'Birne', false],
+  ['Tasse', 'Tasche', false],
+  ['Hose', 'Dose', false],
   ['Messer', 'Gabel', false],
   ['Hose', 'Rose', false],
 ])('%s and %s: kept apart is %s', (a, b, apart) => {
@@ -143,4 +147,13 @@ test('a recording with its article gets distractors of the same gender', () => {
       distractorsOf(apple, { difficulty, distractors: 3 }, index).map(({ article }) => article),
     ).toEqual(['der', 'der', 'der']);
   }
+});
+
+test('a synonym is kept apart, and so is a homophone when listening', () => {
+  const couch = makeOwnItem('Couch');
+  const vote = makeItem('Wahl', { ipa: seed.word('Wal').ipa });
+  const index = buildItemIndex([...seed.index.items, couch, vote]);
+  expect(conflictBetween(couch, seed.word('Sofa'), 'reading', index)).not.toBeNull();
+  expect(conflictBetween(vote, seed.word('Wal'), 'understanding', index)).not.toBeNull();
+  expect(conflictBetween(vote, seed.word('Wal'), 'reading', index)).toBeNull();
 });

@@ -88,6 +88,7 @@ test('filters narrow together', () => {
 test.each([
   'Apfel\nKäse\nBello',
   'apfel, KAESE; Bello',
+  'Nr.;Artikel;Wort;Thema\n1;der;Ａｐｆｅｌ;Obst\n2;der;Käse.;Essen\n3;;Ｂｅｌｌｏ;Tiere',
   '\uFEFFWort\r\n\r\n"Apfel"\t\r\nKa\u0308se \r\nBello\r\nApfel\r\n',
   'Wortliste:\n1. der Apfel\n• Käse\n- Bello',
 ])('pasted list %# reads like a clean one', pasted => {
@@ -97,4 +98,10 @@ test.each([
     { item: { text: 'Käse' } },
     { kind: 'new', text: 'Bello' },
   ]);
+});
+
+test('a pasted header without rows adds nothing', () => {
+  expect(
+    readPastedList('Nr.;Artikel;Wort', { patientId: null, itemIds: [] }, seed.index).entries,
+  ).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
 
 const SHOWN_AT_FIRST = 6;
 
@@ -15,12 +16,18 @@ export function ShortList({ children }: ShortListProps): ReactElement {
     <>
       {whole ? children : children.slice(0, SHOWN_AT_FIRST)}
       {!whole && children.length > SHOWN_AT_FIRST && (
-        <ActionButton
-          label={t('report.showAll', { count: children.length })}
-          icon="chevron-down"
-          tone="plain"
-          onPress={() => setWhole(true)}
-        />
+        <>
+          {/* Buttons are not printed, so the paper says by itself that there is more. */}
+          <AppText variant="muted">
+            {t('report.excerpt', { shown: SHOWN_AT_FIRST, total: children.length })}
+          </AppText>
+          <ActionButton
+            label={t('report.showAll')}
+            icon="chevron-down"
+            tone="plain"
+            onPress={() => setWhole(true)}
+          />
+        </>
       )}
     </>
   );

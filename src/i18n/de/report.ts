@@ -51,5 +51,6 @@ export const report = {
   sessionFacts: '{{area}} · Stufe {{level}} · {{correct}} von {{attempts}} richtig · {{minutes}}',
   states: { running: 'läuft', paused: 'pausiert', abandoned: 'nicht beendet', finished: 'beendet' },
   repeat: 'Fehler wiederholt',
-  showAll: 'Alle zeigen ({{count}})',
+  excerpt: 'Auszug: {{shown}} von {{total}}',
+  showAll: 'Alle zeigen',
 } as const;
