@@ -8,6 +8,7 @@ import { FailureNotice } from '../common/FailureNotice';
 import { PageSurface } from '../common/PageSurface';
 import { PauseView } from './PauseView';
 import { SessionSummary } from './SessionSummary';
+import { WIDEST_STAGE } from './stageStyles';
 import { TrialView } from './TrialView';
 
 interface ExerciseProps {
@@ -34,7 +35,7 @@ export function Exercise({ runner, patient, starsOf, ...summary }: ExerciseProps
   }, [runner]);
 
   return (
-    <PageSurface maxWidth={1200}>
+    <PageSurface maxWidth={WIDEST_STAGE}>
       <FailureNotice error={saveFailure} onRetry={runner.save} />
       {state === 'running' && <TrialView runner={runner} run={run} patient={patient} />}
       {state === 'paused' && <PauseView runner={runner} run={run} />}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePageSize } from '../../hooks/usePageSize';
 import { palette, space } from '../../theme';
 import { AppText } from '../common/AppText';
+import { WIDEST_STAGE } from './stageStyles';
 
 const WIDEST_SLOT = 52;
 const NARROWEST_SLOT = 22;
@@ -24,7 +25,7 @@ interface LetterSlotsProps {
 /** A line for each letter of the answer, word by word. */
 export function LetterSlots({ words, label }: LetterSlotsProps): ReactElement {
   const { width, wide } = usePageSize();
-  const room = (wide ? width * 0.55 : width) - 2 * space.l;
+  const room = (wide ? Math.min(width, WIDEST_STAGE) * 0.55 : width) - 2 * space.l;
   const letters =
     words.length === 1 ? words.flat().length : Math.max(11, ...words.map(word => word.length));
   const slotWidth = Math.max(NARROWEST_SLOT, Math.min(WIDEST_SLOT, room / letters - SLOT_GAP));

@@ -4,6 +4,8 @@ import { corner, palette, space } from '../../theme';
 /** Scrolling counts as practice; noticing it this often is enough. */
 export const SCROLL_NOTICE_MS = 1000;
 
+export const WIDEST_STAGE = 1200;
+
 export const stageStyles = StyleSheet.create({
   /** Takes the height that is left, whatever its content. */
   stretch: { flexGrow: 1, flexBasis: 0, minHeight: 96 },
