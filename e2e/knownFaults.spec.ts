@@ -174,3 +174,26 @@ test('two sounds never play at once, and Pause ends them', async ({ therapist, o
   await button(page, 'Weiter üben').waitFor();
   expect(await soundLog(page)).toMatchObject({ playing: 0 });
 });
+
+test('a video that is stopped before its first frame raises no error', async ({
+  therapist,
+  openAsPatient,
+}) => {
+  const patient = await therapist.addPatient();
+  await therapist.filmMouth('Apfel');
+  await therapist.assign(patient, ['Apfel'], { area: 'speaking', difficulty: 3 });
+  const page = await openAsPatient(patient);
+  await tap(button(page, /Üben starten/));
+  await page.evaluate(() => {
+    const { play } = HTMLVideoElement.prototype;
+    HTMLVideoElement.prototype.play = function playAndStop() {
+      this.load();
+      const playing = play.call(this);
+      this.pause();
+      this.dataset.stopped = '';
+      return playing;
+    };
+  });
+  await tap(button(page, 'Mund'));
+  await expect(page.locator('video[data-stopped]')).toHaveJSProperty('readyState', 4);
+});

@@ -1,4 +1,3 @@
-import { sampleRecording } from '../backend/media/testing/sampleFiles';
 import type { Item, ItemType } from '../domain/model/item';
 import { AREAS, LEVELS } from '../domain/model/practiceSet';
 import { areaTile, button, SIZES, skipTime, tap } from './support/device';
@@ -46,18 +45,7 @@ test('acceptance 5', async ({ server, therapist, openAsPatient }) => {
 
 test('acceptance 6', async ({ server, therapist, openAsPatient }) => {
   const patient = await therapist.addPatient({ severity: 'moderate' });
-  const { key } = (
-    await therapist.client.upload(
-      sampleRecording(
-        'mp4',
-        '-f lavfi -i testsrc=duration=2:size=320x240 -f lavfi -i sine=duration=2',
-      ),
-      'mund.mp4',
-    )
-  ).body;
-  await therapist.client.ok('PATCH', `/items/${(await therapist.item('Apfel')).id}/media`, {
-    videoKey: key,
-  });
+  await therapist.filmMouth('Apfel');
   await therapist.assign(patient, ['Apfel'], { area: 'speaking' });
   const page = await openAsPatient(patient);
   await tap(button(page, /Üben starten/));

@@ -44,7 +44,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
       contexts.push(context);
       await context.addInitScript(installClockSkip);
       await context.addInitScript(installSoundLog);
-      context.on('weberror', error => faults.push(String(error.error().stack)));
+      context.on('weberror', fault => faults.push(fault.error().stack || String(fault.error())));
       context.on('request', request => {
         const { protocol, hostname } = new URL(request.url());
         if (protocol.startsWith('http') && !['127.0.0.1', 'localhost'].includes(hostname)) {

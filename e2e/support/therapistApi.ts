@@ -1,3 +1,4 @@
+import { sampleRecording } from '../../backend/media/testing/sampleFiles';
 import type { TestClient } from '../../backend/testing/client';
 import { itemLabel, type Item, type ItemPage } from '../../domain/model/item';
 import type { Patient } from '../../domain/model/patient';
@@ -30,6 +31,14 @@ export class TherapistApi {
       throw new Error(`The library has no "${label}"`);
     }
     return found;
+  }
+
+  /** Gives a library item a two-second video. */
+  async filmMouth(label: string): Promise<void> {
+    const sources = '-f lavfi -i testsrc=duration=2:size=320x240 -f lavfi -i sine=duration=2';
+    const { body } = await this.client.upload(sampleRecording('mp4', sources), 'mund.mp4');
+    const { id } = await this.item(label);
+    await this.client.ok('PATCH', `/items/${id}/media`, { videoKey: body.key });
   }
 
   addPatient(fields: Partial<PatientInput> = {}): Promise<Patient> {

@@ -1,15 +1,13 @@
-import { Suspense, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MediaKind } from '../../../domain/model/media';
 import { sound } from '../../device/sound';
-import { lazyNamed } from '../../navigation/lazyNamed';
+import { VideoClip } from '../../device/VideoClip';
 import { takeAudioFocus } from '../../services/audio/audioFocus';
 import { ActionButton } from '../common/ActionButton';
 import { Bitmap } from '../common/Bitmap';
 import { Notice } from '../common/Notice';
 import { MediaStage } from './MediaStage';
-
-const VideoClip = lazyNamed(() => import('../common/VideoClip'), 'VideoClip');
 
 interface PlayerProps {
   uri: string;
@@ -58,9 +56,7 @@ function VideoPreview({ uri, playsAtOnce, height }: PlayerProps): ReactElement {
   return (
     <>
       <MediaStage height={height}>
-        <Suspense>
-          <VideoClip uri={uri} playCount={playCount} onError={() => setHasFailed(true)} />
-        </Suspense>
+        <VideoClip uri={uri} playCount={playCount} onError={() => setHasFailed(true)} />
       </MediaStage>
       <ActionButton
         label={t('itemEditor.media.watch')}

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { Suspense, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { mouthTrackKey, type MouthTrack } from '../../../../domain/model/mouth';
-import { lazyNamed } from '../../../navigation/lazyNamed';
+import { VideoClip } from '../../../device/VideoClip';
 import { currentUser } from '../../../services/account/currentUser';
 import { space } from '../../../theme';
 import { ActionButton } from '../../common/ActionButton';
@@ -13,8 +13,6 @@ import { ListenButtons } from '../ListenButtons';
 import { stageStyles } from '../stageStyles';
 import type { TaskProps } from '../taskProps';
 import { AnimatedMouth } from './AnimatedMouth';
-
-const VideoClip = lazyNamed(() => import('../../common/VideoClip'), 'VideoClip');
 
 async function loadTrack(key: string): Promise<MouthTrack | null> {
   const { media } = currentUser();
@@ -58,15 +56,13 @@ export function MouthPanel({
             />
           )}
           {videoUri && (
-            <Suspense>
-              <VideoClip
-                uri={videoUri}
-                rate={audio.rate}
-                playCount={audio.videoPlays}
-                onEnd={() => dispatch({ type: 'touched' })}
-                onError={onVideoError}
-              />
-            </Suspense>
+            <VideoClip
+              uri={videoUri}
+              rate={audio.rate}
+              playCount={audio.videoPlays}
+              onEnd={() => dispatch({ type: 'touched' })}
+              onError={onVideoError}
+            />
           )}
         </View>
         <Row style={styles.caption}>

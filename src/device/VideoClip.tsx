@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Video, { type VideoRef } from 'react-native-video';
-import { takeAudioFocus } from '../../services/audio/audioFocus';
+import { takeAudioFocus } from '../services/audio/audioFocus';
 
 export interface VideoClipProps {
   uri: string;
@@ -27,7 +27,6 @@ export function VideoClip({
   useEffect(() => {
     if (playCount > 0) {
       takeAudioFocus(() => setPaused(true));
-      // A browser throws on a seek before the clip's length is known.
       if (loadedUri.current === uri) {
         player.current?.seek(0);
       }
