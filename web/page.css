@@ -22,6 +22,38 @@ body {
   flex-direction: column;
 }
 
+/* Laid out like a `View`. */
+button {
+  position: relative;
+  z-index: 0;
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-items: stretch;
+  box-sizing: border-box;
+  margin: 0;
+  padding: 0;
+  border: 0 solid;
+  background-color: transparent;
+  touch-action: manipulation;
+  -webkit-touch-callout: none;
+}
+
+button:enabled {
+  cursor: pointer;
+}
+
+button:enabled:active {
+  transform: scale(0.96);
+}
+
+@media (prefers-reduced-motion: reduce) {
+  button:enabled:active {
+    transform: none;
+    opacity: 0.8;
+  }
+}
+
 /* `!important`, because react-native-web resets the outline with a class. */
 :focus-visible:not([tabindex='-1']) {
   outline: 4px solid #1a202c !important;

@@ -136,3 +136,7 @@ export function mediaKeysOf(set: PlayableSet): string[] {
   ];
   return [...new Set(keys.filter(isKey))];
 }
+
+export function isChoice({ task }: Trial): boolean {
+  return task === 'pickPicture' || task === 'answerQuestion';
+}

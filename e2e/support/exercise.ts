@@ -55,13 +55,17 @@ export async function listen(page: Page): Promise<void> {
     .toBe(true);
 }
 
+export const lettersOf = (text: string): string[] => text.match(/[\p{L}\p{N}]/gu) ?? [];
+
+export function tile(page: Page, letter: string): Locator {
+  return button(page, `Buchstabe ${tileLetter(letter)}`)
+    .and(page.locator(':enabled'))
+    .first();
+}
+
 export async function layTiles(page: Page, text: string): Promise<void> {
-  for (const letter of text.match(/[\p{L}\p{N}]/gu) ?? []) {
-    await tap(
-      button(page, `Buchstabe ${tileLetter(letter)}`)
-        .and(page.locator(':enabled'))
-        .first(),
-    );
+  for (const letter of lettersOf(text)) {
+    await tap(tile(page, letter));
   }
 }
 

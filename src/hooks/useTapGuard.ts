@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
-import type { GestureResponderEvent } from 'react-native';
 import { createTapGuard, ECHO_MS } from '../../domain/exercise/tapGuard';
+import type { PressPlace } from '../device/PressSurface';
 
 /** True on the screens that patients use, where a trembling second tap is ignored. */
 export const SteadyTapsContext = createContext(false);
@@ -8,15 +8,10 @@ export const SteadyTapsContext = createContext(false);
 // One guard for the whole app: the second tap often lands on the next screen.
 const guard = createTapGuard();
 
-type IsMeant = (event?: GestureResponderEvent, echoMs?: number) => boolean;
+type IsMeant = (place?: PressPlace, echoMs?: number) => boolean;
 
-const isMeant: IsMeant = (event, echoMs = ECHO_MS) => {
-  const { pageX, pageY } = event?.nativeEvent ?? {};
-  return guard(
-    { at: Date.now(), point: pageX && pageY ? { x: pageX, y: pageY } : undefined },
-    echoMs,
-  );
-};
+const isMeant: IsMeant = ({ pageX, pageY } = {}, echoMs = ECHO_MS) =>
+  guard({ at: Date.now(), point: pageX && pageY ? { x: pageX, y: pageY } : undefined }, echoMs);
 const always: IsMeant = () => true;
 
 export function useTapGuard(): IsMeant {

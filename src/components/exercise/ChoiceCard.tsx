@@ -5,14 +5,36 @@ import { isOpen, rightChoiceOf } from '../../../domain/exercise/step';
 import { corner, palette, space } from '../../theme';
 import { RoundBadge } from '../common/RoundBadge';
 import { Tappable } from '../common/Tappable';
+import { useLiveTrial } from './liveTrial';
 import type { TaskProps } from './taskProps';
 
+const EDGE = 4;
 const MARKS = {
   right: { icon: 'check-bold', color: palette.right, label: 'exercise.markedRight' },
   wrong: { icon: 'close-thick', color: palette.wrong, label: 'exercise.markedWrong' },
 } as const;
 
-interface ChoiceCardProps extends Pick<TaskProps, 'trial' | 'step'> {
+type Progress = Pick<TaskProps, 'trial' | 'step'>;
+
+function markOf(choice: string, { trial, step }: Progress): keyof typeof MARKS | null {
+  if (!isOpen(step) && choice === rightChoiceOf(trial)) {
+    return 'right';
+  }
+  return step.wrongChoices.includes(choice) ? 'wrong' : null;
+}
+
+function ChoiceMark({ choice }: { choice: string }): ReactElement | null {
+  const mark = markOf(choice, useLiveTrial());
+  return (
+    mark && (
+      <View style={[styles.mark, styles[mark]]}>
+        <RoundBadge icon={MARKS[mark].icon} size={56} fill={MARKS[mark].color} />
+      </View>
+    )
+  );
+}
+
+interface ChoiceCardProps extends Progress {
   choice: string;
   label: string;
   onChoose: (choice: string) => void;
@@ -22,31 +44,25 @@ interface ChoiceCardProps extends Pick<TaskProps, 'trial' | 'step'> {
 
 /** One option of a choice, with its tick or cross once that is due. */
 export function ChoiceCard({
-  trial,
-  step,
   choice,
   label,
   onChoose,
   style,
   children,
+  ...progress
 }: ChoiceCardProps): ReactElement {
   const { t } = useTranslation();
-  const isSolution = !isOpen(step) && choice === rightChoiceOf(trial);
-  const mark = isSolution ? MARKS.right : step.wrongChoices.includes(choice) ? MARKS.wrong : null;
-  const isOut = !isSolution && (mark !== null || !isOpen(step));
+  const mark = markOf(choice, progress);
+  const isSpent = mark !== null || !isOpen(progress.step);
   return (
     <Tappable
-      aria-label={mark ? t(mark.label, { label }) : label}
-      disabled={isOut || isSolution}
+      aria-label={mark ? t(MARKS[mark].label, { label }) : label}
+      disabled={isSpent}
       onPress={() => onChoose(choice)}
-      style={[styles.card, style, mark && { borderColor: mark.color }]}
+      style={[styles.card, style]}
     >
-      <View style={[styles.content, isOut && styles.faded]}>{children}</View>
-      {mark && (
-        <View style={styles.mark}>
-          <RoundBadge icon={mark.icon} size={56} fill={mark.color} />
-        </View>
-      )}
+      <View style={[styles.content, isSpent && mark !== 'right' && styles.faded]}>{children}</View>
+      <ChoiceMark choice={choice} />
     </Tappable>
   );
 }
@@ -54,12 +70,23 @@ export function ChoiceCard({
 const styles = StyleSheet.create({
   card: {
     flex: 1,
-    borderWidth: 4,
+    borderWidth: EDGE,
     borderColor: palette.hairline,
     borderRadius: corner.card,
     backgroundColor: palette.card,
   },
   content: { flexGrow: 1, alignItems: 'stretch', justifyContent: 'center', padding: space.xs },
   faded: { opacity: 0.4 },
-  mark: { position: 'absolute', top: space.xs, left: space.xs },
+  mark: {
+    position: 'absolute',
+    top: -EDGE,
+    right: -EDGE,
+    bottom: -EDGE,
+    left: -EDGE,
+    padding: space.xs,
+    borderWidth: EDGE,
+    borderRadius: corner.card,
+  },
+  right: { borderColor: palette.right },
+  wrong: { borderColor: palette.wrong },
 });

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import type { PatientSettings } from '../../../domain/model/patient';
 import { isFinal, type Session } from '../../../domain/model/session';
@@ -9,7 +9,7 @@ import { PageSurface } from '../common/PageSurface';
 import { PauseView } from './PauseView';
 import { SessionSummary } from './SessionSummary';
 import { WIDEST_STAGE } from './stageStyles';
-import { TrialView } from './TrialView';
+import { TrialPages } from './TrialPages';
 
 interface ExerciseProps {
   runner: Runner;
@@ -22,9 +22,10 @@ interface ExerciseProps {
 
 /** One round, from its first trial to the summary. */
 export function Exercise({ runner, patient, starsOf, ...summary }: ExerciseProps): ReactElement {
-  const run = useObservable(runner.run);
+  // A running round's changes are the trial pages' business.
+  const state = useSyncExternalStore(runner.run.subscribe, () => runner.run.get().session.state);
+  const run = runner.run.get();
   const saveFailure = useObservable(runner.saveFailure);
-  const { state } = run.session;
 
   useEffect(() => {
     const watch = AppState.addEventListener(
@@ -37,7 +38,7 @@ export function Exercise({ runner, patient, starsOf, ...summary }: ExerciseProps
   return (
     <PageSurface maxWidth={WIDEST_STAGE}>
       <FailureNotice error={saveFailure} onRetry={runner.save} />
-      {state === 'running' && <TrialView runner={runner} run={run} patient={patient} />}
+      {state === 'running' && <TrialPages runner={runner} patient={patient} />}
       {state === 'paused' && <PauseView runner={runner} run={run} />}
       {isFinal(state) && <SessionSummary run={run} stars={starsOf(run.session)} {...summary} />}
     </PageSurface>

@@ -7,10 +7,15 @@ import { corner, palette, space } from '../../theme';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { flex, Row } from '../common/Row';
+import { useLiveTrial } from './liveTrial';
 import type { TaskProps } from './taskProps';
 
 /** What the helps and the level have disclosed so far. */
-export function Hints({ trial: { item, support }, step, audio }: TaskProps): ReactElement | null {
+export function Hints({ audio }: Pick<TaskProps, 'audio'>): ReactElement | null {
+  const {
+    trial: { item, support },
+    step,
+  } = useLiveTrial();
   const { t } = useTranslation();
   const isAsking = step.phase === 'asking';
   const showsLetter =

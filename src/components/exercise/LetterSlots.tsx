@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePageSize } from '../../hooks/usePageSize';
 import { palette, space } from '../../theme';
@@ -17,6 +17,22 @@ export interface Slot {
   next?: boolean;
 }
 
+const LetterSlot = memo(function LetterSlotContent({
+  letter,
+  kept,
+  next,
+  width,
+}: Slot & { width: number }): ReactElement {
+  const variant = width >= 42 ? 'word' : width >= 30 ? 'title' : 'bold';
+  return (
+    <View style={[styles.slot, { minWidth: width }, next && styles.next]}>
+      <AppText variant={variant} color={kept ? palette.right : palette.ink} centered>
+        {letter ?? '\u00a0'}
+      </AppText>
+    </View>
+  );
+});
+
 interface LetterSlotsProps {
   words: Slot[][];
   label: string;
@@ -29,17 +45,12 @@ export function LetterSlots({ words, label }: LetterSlotsProps): ReactElement {
   const letters =
     words.length === 1 ? words.flat().length : Math.max(11, ...words.map(word => word.length));
   const slotWidth = Math.max(NARROWEST_SLOT, Math.min(WIDEST_SLOT, room / letters - SLOT_GAP));
-  const variant = slotWidth >= 42 ? 'word' : slotWidth >= 30 ? 'title' : 'bold';
   return (
     <View accessible role="img" aria-label={label} style={[styles.line, styles.words]}>
       {words.map((word, wordIndex) => (
         <View key={wordIndex} style={styles.line}>
-          {word.map(({ letter, kept, next }, index) => (
-            <View key={index} style={[styles.slot, { minWidth: slotWidth }, next && styles.next]}>
-              <AppText variant={variant} color={kept ? palette.right : palette.ink} centered>
-                {letter ?? '\u00a0'}
-              </AppText>
-            </View>
+          {word.map((slot, index) => (
+            <LetterSlot key={index} {...slot} width={slotWidth} />
           ))}
         </View>
       ))}

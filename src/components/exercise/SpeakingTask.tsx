@@ -8,6 +8,7 @@ import { AnswerText } from './AnswerText';
 import { CuePicture } from './CuePicture';
 import { Hints } from './Hints';
 import { ListenButtons } from './ListenButtons';
+import { useLiveTrial } from './liveTrial';
 import { stageStyles } from './stageStyles';
 import type { TaskProps } from './taskProps';
 
@@ -15,12 +16,25 @@ interface SpeakingTaskProps extends TaskProps {
   mouth: ReactElement | null;
 }
 
-export function SpeakingTask({ mouth, ...task }: SpeakingTaskProps): ReactElement {
+function RevealedModel(): ReactElement | null {
   const { t } = useTranslation();
+  const { trial, step } = useLiveTrial();
+  const { modelForm, model } = trial.support;
+  return step.phase === 'asking' ? null : (
+    <>
+      {modelForm === 'sentence' && (
+        <AppText variant="muted" centered>
+          {t('exercise.example')}
+        </AppText>
+      )}
+      <AnswerText text={model.text} />
+    </>
+  );
+}
+
+export function SpeakingTask({ mouth, trial, audio }: SpeakingTaskProps): ReactElement {
   const { width, height } = usePageSize();
-  const { trial, step, audio } = task;
   const { item, support } = trial;
-  const isRevealed = step.phase !== 'asking';
   const sideBySide = width > height * 0.7;
   return (
     <>
@@ -29,13 +43,8 @@ export function SpeakingTask({ mouth, ...task }: SpeakingTaskProps): ReactElemen
         {mouth && <View style={[styles.mouth, sideBySide && styles.share]}>{mouth}</View>}
       </View>
       <View style={stageStyles.prompt}>
-        {isRevealed && support.modelForm === 'sentence' && (
-          <AppText variant="muted" centered>
-            {t('exercise.example')}
-          </AppText>
-        )}
-        {isRevealed && <AnswerText text={support.model.text} />}
-        <Hints {...task} />
+        <RevealedModel />
+        <Hints audio={audio} />
       </View>
       {!mouth && support.playsFirst && <ListenButtons audio={audio} />}
     </>

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { canCheck, isOpen } from '../../../domain/exercise/step';
 import { SHORT_ECHO_MS } from '../../../domain/exercise/tapGuard';
 import { canTakeBack } from '../../../domain/exercise/tiles';
+import { isChoice } from '../../../domain/exercise/trials';
 import { useFocusOn } from '../../hooks/useFocusOn';
 import { space } from '../../theme';
 import { ActionButton } from '../common/ActionButton';
@@ -12,17 +13,18 @@ import { Hints } from './Hints';
 import type { TaskProps } from './taskProps';
 
 interface TaskActionsProps extends TaskProps {
+  isActive: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The bottom row: whatever takes the trial one step further. It has the keyboard focus when it can. */
-export function TaskActions({ style, ...task }: TaskActionsProps): ReactElement {
+export function TaskActions({ isActive, style, ...task }: TaskActionsProps): ReactElement {
   const { t } = useTranslation();
   const { trial, step, dispatch } = task;
   const isCheckable = canCheck(step, trial);
   const wantsFocus =
     !isOpen(step) || trial.task === 'speak' || (trial.task === 'placeTiles' && isCheckable);
-  const main = useFocusOn(wantsFocus && `${trial.key} ${step.phase}`);
+  const main = useFocusOn(isActive && wantsFocus && `${trial.key} ${step.phase}`);
 
   function actions(): ReactElement {
     if (!isOpen(step)) {
@@ -67,9 +69,9 @@ export function TaskActions({ style, ...task }: TaskActionsProps): ReactElement 
         />
       );
     }
-    if (trial.task === 'pickPicture' || trial.task === 'answerQuestion') {
+    if (isChoice(trial)) {
       // Here the hints take no room from the pictures.
-      return <Hints {...task} />;
+      return <Hints audio={task.audio} />;
     }
     return (
       <>

@@ -9,6 +9,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { ChoiceCard } from './ChoiceCard';
+import { useLiveTrial } from './liveTrial';
 import { SCROLL_NOTICE_MS, stageStyles } from './stageStyles';
 import type { TaskProps } from './taskProps';
 
@@ -17,11 +18,19 @@ const ANSWERS = [
   { choice: 'false', label: 'common.no', icon: 'thumb-down', keys: ['2', 'n'] },
 ] as const;
 
+function Question({ variant }: { variant: 'heading' | 'bold' }): ReactElement {
+  return (
+    <AppText aria-live="polite" variant={variant} centered>
+      {useLiveTrial().trial.question?.prompt}
+    </AppText>
+  );
+}
+
 /** The text stays in view, at its scroll position, through all of its questions. */
 export function TextQuestion({ trial, step, dispatch }: TaskProps): ReactElement {
   const { t } = useTranslation();
   const { wide } = usePageSize();
-  const { item, question } = trial;
+  const { item } = trial;
   const choose = (choice: string): void => dispatch({ type: 'chosen', choice });
   useKeys(key =>
     ANSWERS.forEach(
@@ -48,9 +57,7 @@ export function TextQuestion({ trial, step, dispatch }: TaskProps): ReactElement
         <AppText style={wide ? styles.wideText : styles.text}>{item.text}</AppText>
       </ScrollView>
       <View style={stageStyles.prompt}>
-        <AppText aria-live="polite" variant={wide ? 'heading' : 'bold'} centered>
-          {question?.prompt}
-        </AppText>
+        <Question variant={wide ? 'heading' : 'bold'} />
       </View>
       <Row>
         {ANSWERS.map(({ choice, label, icon }) => (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ECHO_MS, SHORT_ECHO_MS } from '../../../domain/exercise/tapGuard';
@@ -10,16 +10,46 @@ import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { Tappable } from '../common/Tappable';
 import { LetterSlots } from './LetterSlots';
+import { useLiveTrial } from './liveTrial';
 import type { TaskProps } from './taskProps';
 
+interface TileProps {
+  tile: number;
+  letter: string;
+  isUsed: boolean;
+  echoMs: number;
+  dispatch: TaskProps['dispatch'];
+}
+
 /** A used tile leaves its gap, so that a second tap on that spot finds nothing. */
-export function TileBoard({
-  trial: { tileWords },
-  step: { board },
+const Tile = memo(function TileContent({
+  tile,
+  letter,
+  isUsed,
+  echoMs,
   dispatch,
-}: TaskProps): ReactElement {
+}: TileProps): ReactElement {
   const { t } = useTranslation();
   const { wide } = usePageSize();
+  return (
+    <Tappable
+      aria-label={t('exercise.tile', { letter })}
+      disabled={isUsed}
+      echoMs={echoMs}
+      onPress={() => dispatch({ type: 'tilePlaced', tile })}
+      style={[styles.tile, wide && styles.large, isUsed && styles.used]}
+    >
+      {!isUsed && <AppText variant="word">{letter}</AppText>}
+    </Tappable>
+  );
+});
+
+export function TileBoard({ dispatch }: Pick<TaskProps, 'dispatch'>): ReactElement {
+  const {
+    trial: { tileWords },
+    step: { board },
+  } = useLiveTrial();
+  const { t } = useTranslation();
   const active = activeWord(board);
   const tiles = tileWords[active]?.tiles ?? [];
   const placed = board.slots[active] ?? [];
@@ -49,21 +79,16 @@ export function TileBoard({
     <>
       <LetterSlots words={words} label={t('exercise.answerSoFar', { letters: spelt })} />
       <Row wrap style={styles.bank}>
-        {tiles.map((letter, tile) => {
-          const isUsed = placed.includes(tile);
-          return (
-            <Tappable
-              key={tile}
-              aria-label={t('exercise.tile', { letter })}
-              disabled={isUsed}
-              echoMs={echoMs}
-              onPress={() => dispatch({ type: 'tilePlaced', tile })}
-              style={[styles.tile, wide && styles.large, isUsed && styles.used]}
-            >
-              {!isUsed && <AppText variant="word">{letter}</AppText>}
-            </Tappable>
-          );
-        })}
+        {tiles.map((letter, tile) => (
+          <Tile
+            key={tile}
+            tile={tile}
+            letter={letter}
+            isUsed={placed.includes(tile)}
+            echoMs={echoMs}
+            dispatch={dispatch}
+          />
+        ))}
       </Row>
     </>
   );

@@ -1,45 +1,56 @@
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { helpsFor } from '../../../domain/exercise/helps';
-import { trialAt, type Run } from '../../../domain/exercise/run';
-import { isOpen } from '../../../domain/exercise/step';
+import { trialAt, type RunEvent } from '../../../domain/exercise/run';
+import type { Step } from '../../../domain/exercise/step';
 import type { PatientSettings } from '../../../domain/model/patient';
 import { HELPS, type Help } from '../../../domain/model/session';
-import { useFocusOn } from '../../hooks/useFocusOn';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { usePageSize } from '../../hooks/usePageSize';
+import { useSteadyCallback } from '../../hooks/useSteadyCallback';
 import type { Runner } from '../../services/practice/runner';
 import { areaLook, space } from '../../theme';
 import { flex } from '../common/Row';
-import { Instruction } from '../patient/Instruction';
 import { ExerciseBar } from './ExerciseBar';
 import { HelpBar } from './HelpBar';
-import { instructionFor, taskSentence } from './instructionFor';
-import { NextPictures } from './NextPictures';
+import { taskSentence } from './instructionFor';
 import { SCROLL_NOTICE_MS } from './stageStyles';
 import { TaskActions } from './TaskActions';
 import { TaskStage } from './TaskStage';
 import type { TaskProps } from './taskProps';
+import { TrialInstruction } from './TrialInstruction';
 import { useTrialAudio, type MouthKind } from './useTrialAudio';
 
-/** Below this height, as with a keyboard open, the controls scroll along instead of covering the task. */
-const CRAMPED_HEIGHT = 520;
 const ONE_ROW_FOOTER_WIDTH = 900;
 
 interface TrialViewProps {
   runner: Runner;
-  run: Run;
   patient: PatientSettings;
+  position: number;
+  step: Step;
+  /** False for the page ahead, which stays silent. */
+  isActive: boolean;
+  cramped: boolean;
 }
 
-export function TrialView({ runner, run, patient }: TrialViewProps): ReactElement {
+export const TrialView = memo(function TrialViewContent({
+  runner,
+  patient,
+  position,
+  step,
+  isActive,
+  cramped,
+}: TrialViewProps): ReactElement {
   const { t } = useTranslation();
   const { width } = usePageSize();
-  const [cramped, setCramped] = useState(false);
-  const { set, trials, dispatch } = runner;
-  const { position, step } = run;
+  const { set, trials } = runner;
   const trial = trialAt(trials, position);
+  // A late key or sound of one trial must not count for another.
+  const dispatch = useCallback(
+    (event: RunEvent) => runner.run.get().position === position && runner.dispatch(event),
+    [runner, position],
+  );
 
   // A video that this device cannot play counts as missing.
   const [brokenKey, setBrokenKey] = useState<string | null>(null);
@@ -51,26 +62,25 @@ export function TrialView({ runner, run, patient }: TrialViewProps): ReactElemen
     : patient.mouthAnimation && trial.item.type !== 'text'
       ? 'drawn'
       : null;
-  const audio = useTrialAudio(runner, run, trial, mouth, t(`spoken.${taskSentence(trial)}`));
-  const instruction = useFocusOn(
-    isOpen(step) && trial.task !== 'type' && trial.task !== 'speak' && trial.key,
-  );
+  const audio = useTrialAudio({
+    runner,
+    position,
+    step,
+    isActive,
+    dispatch,
+    mouth,
+    instruction: t(`spoken.${taskSentence(trial)}`),
+  });
   const task: TaskProps = { trial, step, audio, dispatch };
 
-  // The help bar keeps its props from tap to tap, and so is not drawn again.
-  const latestAudio = useRef(audio);
-  latestAudio.current = audio;
-  const giveHelp = useCallback(
-    (help: Help) => {
-      dispatch({ type: 'helpUsed', help });
-      if (help === 'video') {
-        latestAudio.current.openMouth();
-      } else if (help === 'audio') {
-        latestAudio.current.play();
-      }
-    },
-    [dispatch],
-  );
+  const giveHelp = useSteadyCallback((help: Help) => {
+    dispatch({ type: 'helpUsed', help });
+    if (help === 'video') {
+      audio.openMouth();
+    } else if (help === 'audio') {
+      audio.play();
+    }
+  });
   const helpNames =
     step.phase === 'skipped' ? '' : helpsFor(trial, set.area, mouth !== null).join();
   const helps = useMemo(() => HELPS.filter(help => helpNames.includes(help)), [helpNames]);
@@ -84,17 +94,12 @@ export function TrialView({ runner, run, patient }: TrialViewProps): ReactElemen
         onHelp={giveHelp}
         style={inOneRow && flex.fill}
       />
-      <TaskActions {...task} style={inOneRow && flex.fill} />
+      <TaskActions {...task} isActive={isActive} style={inOneRow && flex.fill} />
     </View>
   );
-  const noteInteraction = (): void => dispatch({ type: 'touched' });
 
   return (
-    <View
-      style={flex.fill}
-      onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < CRAMPED_HEIGHT)}
-      onPointerDown={noteInteraction}
-    >
+    <>
       <ExerciseBar
         name={set.name}
         color={areaLook[set.area].color}
@@ -105,14 +110,11 @@ export function TrialView({ runner, run, patient }: TrialViewProps): ReactElemen
       <ScrollView
         keyboardShouldPersistTaps="always"
         scrollEventThrottle={SCROLL_NOTICE_MS}
-        onScroll={noteInteraction}
+        onScroll={() => dispatch({ type: 'touched' })}
         contentContainerStyle={flex.grow}
       >
         <View style={styles.stage}>
-          <Instruction
-            ref={instruction}
-            {...instructionFor(set.area, trial, step, audio.blocked)}
-          />
+          <TrialInstruction {...task} area={set.area} />
           <TaskStage
             {...task}
             videoUri={hasVideo ? videoUri : null}
@@ -122,10 +124,9 @@ export function TrialView({ runner, run, patient }: TrialViewProps): ReactElemen
         {cramped && footer}
       </ScrollView>
       {!cramped && footer}
-      <NextPictures trial={trials[position + 1]} />
-    </View>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, gap: space.s, paddingHorizontal: space.m, paddingVertical: space.xs },

@@ -1,19 +1,25 @@
-import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInput } from 'react-native';
 import { isLetter } from '../../../domain/exercise/answers';
-import { SHORT_ECHO_MS } from '../../../domain/exercise/tapGuard';
+import type { Step } from '../../../domain/exercise/step';
 import { LIMITS } from '../../../domain/limits';
+import { useSteadyCallback } from '../../hooks/useSteadyCallback';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { typeface, typeSize } from '../../theme';
-import { ActionButton } from '../common/ActionButton';
-import { Row } from '../common/Row';
 import { TextField } from '../common/TextField';
+import { GermanLetters } from './GermanLetters';
 import { LetterSlots, type Slot } from './LetterSlots';
+import { useLiveTrial } from './liveTrial';
 import type { TaskProps } from './taskProps';
-
-/** Not every keyboard has them. */
-const GERMAN_LETTERS = ['ä', 'ö', 'ü', 'ß'];
 
 /** The system keyboard must neither suggest nor correct the answer. */
 const NO_ASSISTANCE = {
@@ -38,22 +44,29 @@ function slotWords(pattern: (string | null)[]): Slot[][] {
   return words;
 }
 
-export function TypedAnswer({
+interface AnswerFieldProps
+  extends Pick<TaskProps, 'trial' | 'dispatch'>, Pick<Step, 'typed' | 'kept' | 'misses'> {
+  input: RefObject<TextInput | null>;
+}
+
+const AnswerField = memo(function AnswerFieldContent({
   trial: { item, support },
-  step: { typed, kept, misses },
+  typed,
+  kept,
+  misses,
   dispatch,
-}: TaskProps): ReactElement {
+  input,
+}: AnswerFieldProps): ReactElement {
   const { t } = useTranslation();
   const isMeant = useTapGuard();
-  const input = useRef<TextInput>(null);
   const cursor = useRef({ start: typed.length, end: typed.length });
   const [placedCursor, setPlacedCursor] = useState<{ start: number; end: number }>();
 
-  function focusAt(position: number): void {
+  const focusAt = useSteadyCallback((position: number): void => {
     cursor.current = { start: position, end: position };
     setPlacedCursor(cursor.current);
     input.current?.focus();
-  }
+  });
 
   // Once placed, the cursor is the user's again.
   useEffect(() => setPlacedCursor(undefined), [placedCursor]);
@@ -62,13 +75,13 @@ export function TypedAnswer({
     if (misses > 0) {
       focusAt(kept?.cursor ?? 0);
     }
-  }, [misses, kept]);
+  }, [focusAt, misses, kept]);
 
-  function insert(letter: string): void {
+  const insert = useSteadyCallback((letter: string): void => {
     const { start, end } = cursor.current;
     dispatch({ type: 'typed', text: typed.slice(0, start) + letter + typed.slice(end) });
     focusAt(start + 1);
-  }
+  });
 
   const blanks = [...item.text].map(character => (isLetter(character) ? null : character));
   const pattern = kept?.pattern ?? (support.showsLetterCount ? blanks : null);
@@ -84,7 +97,6 @@ export function TypedAnswer({
         ref={input}
         label={t('exercise.answer')}
         hideLabel
-        autoFocus
         value={typed}
         maxLength={LIMITS.itemTextLength}
         selection={placedCursor}
@@ -95,19 +107,24 @@ export function TypedAnswer({
         onSubmitEditing={() => isMeant() && dispatch({ type: 'checked' })}
         style={[styles.input, item.type === 'word' && styles.word]}
       />
-      <Row style={styles.letters}>
-        {GERMAN_LETTERS.map(letter => (
-          <ActionButton
-            key={letter}
-            label={letter}
-            tone="outline"
-            echoMs={SHORT_ECHO_MS}
-            onPress={() => insert(letter)}
-          />
-        ))}
-      </Row>
+      <GermanLetters onLetter={insert} />
     </>
   );
+});
+
+export function TypedAnswer({ dispatch }: Pick<TaskProps, 'dispatch'>): ReactElement {
+  const {
+    trial,
+    step: { typed, kept, misses },
+    isShown,
+  } = useLiveTrial();
+  const input = useRef<TextInput>(null);
+  useLayoutEffect(() => {
+    if (isShown) {
+      input.current?.focus();
+    }
+  }, [isShown]);
+  return <AnswerField {...{ trial, typed, kept, misses, dispatch, input }} />;
 }
 
 const styles = StyleSheet.create({
@@ -118,5 +135,4 @@ const styles = StyleSheet.create({
     textAlign: 'center',
   },
   word: { fontSize: typeSize.title },
-  letters: { justifyContent: 'center' },
 });

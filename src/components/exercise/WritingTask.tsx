@@ -13,9 +13,8 @@ import type { TaskProps } from './taskProps';
 import { TileBoard } from './TileBoard';
 import { TypedAnswer } from './TypedAnswer';
 
-export function WritingTask(task: TaskProps): ReactElement {
+export function WritingTask({ trial, step, audio, dispatch }: TaskProps): ReactElement {
   const { width, height, wide } = usePageSize();
-  const { trial, step, audio } = task;
   const { item, support } = trial;
   const sideBySide = wide && width > height;
   return (
@@ -28,11 +27,11 @@ export function WritingTask(task: TaskProps): ReactElement {
             {support.showsWordToCopy && (
               <AnswerText text={[...item.text].map(tileLetter).join('')} />
             )}
-            <Hints {...task} />
+            <Hints audio={audio} />
             {trial.task === 'placeTiles' ? (
-              <TileBoard {...task} />
+              <TileBoard dispatch={dispatch} />
             ) : (
-              <TypedAnswer key={trial.key} {...task} />
+              <TypedAnswer key={trial.key} dispatch={dispatch} />
             )}
           </>
         ) : (

@@ -1,10 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { Run } from '../../../domain/exercise/run';
+import { trialAt, type RunEvent } from '../../../domain/exercise/run';
 import { isOpen, type Step } from '../../../domain/exercise/step';
 import type { Trial } from '../../../domain/exercise/trials';
 import { haptics } from '../../device/haptics';
 import { currentUser } from '../../services/account/currentUser';
-import { afterPaint } from '../../services/afterPaint';
 import { silence } from '../../services/audio/audioFocus';
 import { interfaceSpeech } from '../../services/audio/interfaceSpeech';
 import { SLOW_RATE, takeSpeaker, type Speaker } from '../../services/audio/speaker';
@@ -33,6 +32,16 @@ export interface TrialAudio extends TrialPlayback {
   closeMouth(): void;
 }
 
+interface AudioScene {
+  runner: Runner;
+  position: number;
+  step: Step;
+  isActive: boolean;
+  dispatch: (event: RunEvent) => void;
+  mouth: MouthKind;
+  instruction: string;
+}
+
 function toneFor(step: Step, before: Step, trial: Trial): Tone | null {
   if (step.phase === 'right' && before.phase !== 'right') {
     return 'right';
@@ -41,14 +50,16 @@ function toneFor(step: Step, before: Step, trial: Trial): Tone | null {
 }
 
 /** Everything that is heard or felt during a trial: the prompt, the feedback and the model. */
-export function useTrialAudio(
-  { dispatch }: Runner,
-  run: Run,
-  trial: Trial,
-  mouth: MouthKind,
-  instruction: string,
-): TrialAudio {
-  const { position, step } = run;
+export function useTrialAudio({
+  runner,
+  position,
+  step,
+  isActive,
+  dispatch,
+  mouth,
+  instruction,
+}: AudioScene): TrialAudio {
+  const trial = trialAt(runner.trials, position);
   const fresh: TrialPlayback = {
     position,
     blocked: false,
@@ -99,9 +110,8 @@ export function useTrialAudio(
 
   async function prompt(): Promise<void> {
     const speaker = newSpeaker();
-    await afterPaint();
     // Someone who cannot read hears what to do, once per round.
-    const isFirst = position === 0 && run.trialMs === 0;
+    const isFirst = position === 0 && runner.run.get().trialMs === 0;
     const outcome = isFirst ? await speaker.say(interfaceSpeech(instruction)) : 'finished';
     if (outcome !== 'stopped' && trial.support.playsFirst && isOpen(step)) {
       await playModel(speaker, mouthOpen, 1);
@@ -110,7 +120,6 @@ export function useTrialAudio(
 
   async function answerWith(tone: Tone | null): Promise<void> {
     const speaker = newSpeaker();
-    await afterPaint();
     if (tone) {
       haptics.pulse(tone === 'right' ? 'right' : 'wrong');
     }
@@ -122,23 +131,26 @@ export function useTrialAudio(
     }
   }
 
-  const before = useRef<Run | null>(null);
+  const before = useRef<{ position: number; step: Step } | null>(null);
   const onProgress = useEffectEvent(() => {
     const last = before.current;
-    before.current = run;
+    before.current = { position, step };
     if (last?.position !== position) {
       void prompt();
     } else if (step.phase !== 'skipped') {
       void answerWith(toneFor(step, last.step, trial));
     }
   });
-  useEffect(() => onProgress(), [position, step.phase, step.misses]);
+  useEffect(
+    () => (isActive ? onProgress() : undefined),
+    [isActive, position, step.phase, step.misses],
+  );
   useEffect(() => silence, []);
 
   return {
     ...state,
     mouthOpen,
-    play: slowly => playModel(newSpeaker(), mouthOpen, slowly ? SLOW_RATE : 1),
+    play: slowly => isActive && playModel(newSpeaker(), mouthOpen, slowly ? SLOW_RATE : 1),
     openMouth: () => {
       update(() => ({ mouthOpen: true }));
       void playModel(newSpeaker(), true, 1);

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
 import { usePageSize } from '../../hooks/usePageSize';
@@ -20,7 +20,7 @@ export interface InstructionProps {
 }
 
 /** An icon and one short sentence, which a tap reads aloud. */
-export function Instruction({
+export const Instruction = memo(function InstructionContent({
   icon,
   say,
   color = palette.brand,
@@ -49,7 +49,7 @@ export function Instruction({
       <Icon name="volume-medium" size={28} color={palette.mutedInk} />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
