@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { trialAt } from '../../../domain/exercise/run';
 import { firstStep, isOpen, type Step } from '../../../domain/exercise/step';
 import type { PatientSettings } from '../../../domain/model/patient';
+import { keyboardNeedsTap } from '../../device/keyboardOpening';
 import { StackedPage } from '../../device/StackedPage';
 import { useObservable } from '../../hooks/useObservable';
 import { afterPaint } from '../../services/afterPaint';
@@ -71,8 +72,7 @@ export function TrialPages({ runner, patient }: TrialPagesProps): ReactElement {
       {pages.map(page => {
         const isActive = page.position === position;
         const shown = page.position === shownPosition;
-        // A tablet opens its keyboard only for a field that gets the focus within the tap.
-        const reachable = isActive || (shown && page.trial.task === 'type');
+        const reachable = isActive || (shown && keyboardNeedsTap && page.trial.task === 'type');
         return (
           <StackedPage key={page.trial.item.id} shown={shown} reachable={reachable}>
             <LiveTrialContext
