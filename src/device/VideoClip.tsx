@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import Sound from 'react-native-sound';
 import Video, { type VideoRef } from 'react-native-video';
 import { takeAudioFocus } from '../services/audio/audioFocus';
 
@@ -30,6 +31,8 @@ export function VideoClip({
       if (loadedUri.current === uri) {
         player.current?.seek(0);
       }
+      // The player's own handling of iOS's audio session would cut off a recording, even while paused.
+      Sound.setCategory('Playback');
       setPaused(false);
     }
   }, [playCount, uri]);
@@ -41,7 +44,7 @@ export function VideoClip({
       rate={rate}
       paused={paused}
       resizeMode="contain"
-      ignoreSilentSwitch="ignore"
+      disableAudioSessionManagement
       onLoad={() => (loadedUri.current = uri)}
       onEnd={() => {
         setPaused(true);

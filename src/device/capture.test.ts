@@ -22,6 +22,13 @@ it('keeps a chosen sound whose name has a space and an ß, and removes the tempo
   expect(disk.files.size).toBe(1);
 });
 
+it('keeps a video that was picked twice, and none of the picker’s copies', async () => {
+  const [first, second] = [await capture.choose('video'), await capture.choose('video')];
+  capture.release(first!);
+  expect([...disk.files.keys()].map(path => `file://${path}`)).toEqual([second!.uri]);
+  expect(second!.uri).toMatch(/\.mp4$/);
+});
+
 it('records until it is stopped, and leaves nothing of a recording that is closed', async () => {
   const recorder = await capture.open('audio');
   const dropped = recorder.record();

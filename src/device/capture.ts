@@ -19,6 +19,10 @@ import { Failure } from '../services/failure';
 import { copyIntoFolder } from './files';
 import type { Capture, CapturedFile, Recorder } from './types';
 
+/** A phone films at a rate that would pass the upload limit before the longest recording is over. */
+const CAMERA_SECONDS = 60;
+const PICKER_COPY = 'rn_image_picker_lib_temp_';
+
 const pathOf = (uri: string): string => decodeURIComponent(uri.replace(/^file:\/\//, ''));
 
 async function describe(uri: string, mimeType: string | null | undefined): Promise<CapturedFile> {
@@ -28,6 +32,16 @@ async function describe(uri: string, mimeType: string | null | undefined): Promi
 
 function removeTemporary(uri: string): void {
   RNFS.unlink(pathOf(uri)).catch(() => undefined);
+}
+
+/** iOS gives a video that is picked twice the same path, and Android leaves further copies of each pick. */
+async function takeOver(uri: string): Promise<string> {
+  const cache = RNFS.CachesDirectoryPath;
+  const path = `${cache}/${randomUuid()}${/\.\w+$/.exec(uri)?.[0] ?? ''}`;
+  await RNFS.moveFile(pathOf(uri), path);
+  const copies = (await RNFS.readdir(cache)).filter(name => name.startsWith(PICKER_COPY));
+  await Promise.all(copies.map(name => RNFS.unlink(`${cache}/${name}`)));
+  return `file://${encodeURI(path)}`;
 }
 
 async function fromPicker({
@@ -41,7 +55,7 @@ async function fromPicker({
     throw new Failure(errorCode === 'camera_unavailable' ? 'capture_unavailable' : 'unknown');
   }
   const [asset] = assets ?? [];
-  return asset?.uri ? describe(asset.uri, asset.type) : null;
+  return asset?.uri ? describe(await takeOver(asset.uri), asset.type) : null;
 }
 
 function cameraApp(mediaType: 'photo' | 'video'): Recorder {
@@ -51,7 +65,7 @@ function cameraApp(mediaType: 'photo' | 'video'): Recorder {
       launchCamera({
         mediaType,
         cameraType: mediaType === 'video' ? 'front' : 'back',
-        durationLimit: LIMITS.recordingSeconds,
+        durationLimit: CAMERA_SECONDS,
       }).then(fromPicker),
     stop: () => undefined,
     close: () => undefined,

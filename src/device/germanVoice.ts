@@ -5,6 +5,6 @@ export function pickGermanVoice<Voice>(
 ): Voice | undefined {
   return (
     voices.find(voice => /^de[-_]DE/i.test(languageOf(voice))) ??
-    voices.find(voice => /^de($|[-_])/i.test(languageOf(voice)))
+    voices.find(voice => /^deu?($|[-_])/i.test(languageOf(voice)))
   );
 }

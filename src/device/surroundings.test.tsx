@@ -23,6 +23,15 @@ describe('unlock', () => {
     expect(await unlock.confirm('Entsperren')).toBe(false);
   });
 
+  it('works again after the screen lock was changed', async () => {
+    await unlock.confirm('Entsperren');
+    keychain.entries.forEach(entry => (entry.isInvalidated = true));
+    expect([await unlock.confirm('Entsperren'), await unlock.confirm('Entsperren')]).toEqual([
+      false,
+      true,
+    ]);
+  });
+
   it('stays shut on a device without a passcode', async () => {
     keychain.hasPasscode = false;
     expect([await unlock.isAvailable(), await unlock.confirm('Entsperren')]).toEqual([

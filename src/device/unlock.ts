@@ -2,10 +2,12 @@ import { Platform } from 'react-native';
 import {
   ACCESSIBLE,
   ACCESS_CONTROL,
+  ERROR_CODE,
   STORAGE_TYPE,
   getGenericPassword,
   hasGenericPassword,
   isPasscodeAuthAvailable,
+  resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
 import type { DeviceUnlock } from './types';
@@ -42,7 +44,11 @@ export const unlock: DeviceUnlock = {
         });
       }
       return (await getGenericPassword(options)) !== false;
-    } catch {
+    } catch (error) {
+      if ((error as { code?: string }).code !== ERROR_CODE.AUTH_CANCELED) {
+        // A changed screen lock leaves the entry unreadable. A new one asks for the owner too.
+        await resetGenericPassword({ service: GATE.service }).catch(() => undefined);
+      }
       return false;
     }
   },

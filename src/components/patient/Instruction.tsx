@@ -1,6 +1,7 @@
-import { memo, type ReactElement, type Ref } from 'react';
+import { memo, useEffect, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
+import { screenReader } from '../../device/screenReader';
 import { usePageSize } from '../../hooks/usePageSize';
 import { useSayAloud } from '../../hooks/useSayAloud';
 import type { SpokenKey } from '../../i18n/spokenTexts';
@@ -31,6 +32,13 @@ export const Instruction = memo(function InstructionContent({
   const { wide } = usePageSize();
   const sayAloud = useSayAloud();
   const sentence = t(`spoken.${say}`);
+  const announced = useRef(sentence);
+  useEffect(() => {
+    if (announced.current !== sentence) {
+      announced.current = sentence;
+      screenReader.announce(sentence);
+    }
+  }, [sentence]);
   return (
     <Tappable
       ref={ref}

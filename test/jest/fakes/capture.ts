@@ -8,6 +8,7 @@ export const device = {
 };
 
 function cached(name: string): string {
+  disk.folders.add('/app/Caches');
   disk.files.set(`/app/Caches/${name}`, Buffer.from(name));
   return `file:///app/Caches/${encodeURIComponent(name)}`;
 }
@@ -19,6 +20,7 @@ export async function launchCamera({ mediaType }: { mediaType: 'photo' | 'video'
     return device.answer === 'cancel' ? { didCancel: true } : { errorCode: device.answer };
   }
   const [name, type] = mediaType === 'photo' ? ['a.jpg', 'image/jpeg'] : ['a.mp4', 'video/mp4'];
+  cached('rn_image_picker_lib_temp_1');
   return { assets: [{ uri: cached(name), type }] };
 }
 

@@ -7,7 +7,10 @@ interface Options {
 }
 
 export const keychain = {
-  entries: new Map<string, Options & { username: string; password: string }>(),
+  entries: new Map<
+    string,
+    Options & { username: string; password: string; isInvalidated?: boolean }
+  >(),
   hasPasscode: false,
   ownerConfirms: true,
 };
@@ -23,7 +26,10 @@ export async function setGenericPassword(username: string, password: string, opt
 export async function getGenericPassword({ service }: Options) {
   const entry = keychain.entries.get(service);
   if (entry?.accessControl && !keychain.ownerConfirms) {
-    throw new Error('E_AUTH_CANCELED');
+    throw Object.assign(new Error('Canceled'), { code: 'E_AUTH_CANCELED' });
+  }
+  if (entry?.isInvalidated) {
+    throw Object.assign(new Error('Invalidated'), { code: 'E_AUTH_INVALIDATED' });
   }
   return entry ?? false;
 }
