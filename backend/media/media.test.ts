@@ -123,6 +123,16 @@ describe('uploads', () => {
     expect(inspectRecording(bytes).streams).toMatchObject([{ codec_name: 'aac' }]);
   });
 
+  test.each([
+    ['a word between silences', 'sine=d=0.6,adelay=1500,apad=pad_dur=2', 0.9],
+    ['a quiet word', 'sine=d=0.6,volume=0.02,adelay=1500,apad=pad_dur=2', 0.9],
+    ['a word with a soft start', 'sine=d=1,volume=0.03:enable=lt(t\\,0.5),adelay=1000', 1.15],
+    ['silence alone', 'anullsrc=d=2', 2],
+  ])('%s keeps all that is heard, and a short margin', async (_name, source, seconds) => {
+    const { bytes } = await stored(sampleRecording('webm', `-f lavfi -i ${source} -live 1`));
+    expect(Number(inspectRecording(bytes).format.duration)).toBeCloseTo(seconds, 0.8);
+  });
+
   test('one that is too long or cut off is refused', async () => {
     const video = sampleRecording('mp4', '-f lavfi -i testsrc=d=8 -movflags +faststart');
     expect(await refusalOf(sampleMp3(8000))).toBe('too_long');

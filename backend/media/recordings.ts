@@ -2,10 +2,12 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { LIMITS } from '../../domain/limits';
 import { FileFault } from './fileKinds';
+import { speechSpan } from './speechSpan';
 
 const TIME_LIMIT_MS = 5 * 60_000;
 /** A recorder that stops at the limit overshoots it a little. */
 const LONGEST_SECONDS = LIMITS.recordingSeconds + 1;
+const LISTENING_RATE = 16_000;
 const FIT_960 =
   "scale='min(960,iw)':'min(960,ih)':force_original_aspect_ratio=decrease:force_divisible_by=2";
 
@@ -16,9 +18,11 @@ interface Probe {
   format?: { duration?: string };
 }
 
-async function run(program: 'ffmpeg' | 'ffprobe', args: string[]): Promise<string> {
+async function run(program: 'ffmpeg' | 'ffprobe', args: string[]): Promise<Buffer> {
   try {
     const { stdout } = await promisify(execFile)(program, ['-v', 'fatal', ...args], {
+      encoding: 'buffer',
+      maxBuffer: 2 * LISTENING_RATE * (LONGEST_SECONDS + 2),
       timeout: TIME_LIMIT_MS,
       killSignal: 'SIGKILL',
       // It reads strangers' files, and has no use for the server's passwords.
@@ -42,7 +46,9 @@ async function probe(
 ): Promise<{ kind: RecordingKind; seconds: number }> {
   const entries = 'format=duration:stream=codec_type:stream_disposition=attached_pic';
   const { streams = [], format } = JSON.parse(
-    await run('ffprobe', [...input(file, container), '-show_entries', entries, '-of', 'json']),
+    String(
+      await run('ffprobe', [...input(file, container), '-show_entries', entries, '-of', 'json']),
+    ),
   ) as Probe;
   const types = streams.filter(s => !s.disposition.attached_pic).map(s => s.codec_type);
   const kind = (['video', 'audio'] as const).find(type => types.includes(type));
@@ -57,25 +63,53 @@ async function probe(
   return { kind, seconds };
 }
 
-/** Writes AAC, and H.264 where there is a picture, as MP4 without metadata or location. */
+async function encode(source: string[], own: string, target: string): Promise<void> {
+  const options = [
+    own,
+    '-map 0:a:0? -c:a aac -b:a 96k -ac 1 -ar 44100',
+    '-map_metadata -1 -map_chapters -1 -fflags +bitexact -movflags +faststart',
+    `-t ${LONGEST_SECONDS + 1} -nostdin -y -f mp4`,
+  ];
+  await run('ffmpeg', [...source, ...options.join(' ').split(' '), target]);
+}
+
+function checkLength(container: string, statedSeconds: number, foundSeconds: number): void {
+  if (foundSeconds > LONGEST_SECONDS) {
+    throw new FileFault('too_long');
+  }
+  const isCutOff = container === 'mov' && foundSeconds < statedSeconds * 0.9 - 0.2;
+  if (foundSeconds === 0 || isCutOff) {
+    throw new FileFault('broken_file');
+  }
+}
+
+async function listenTo(source: string[]): Promise<Int16Array> {
+  const options = `-map 0:a:0 -ac 1 -ar ${LISTENING_RATE} -t ${LONGEST_SECONDS + 1} -nostdin -f s16le -`;
+  const bytes = await run('ffmpeg', [...source, ...options.split(' ')]);
+  return new Int16Array(new Uint8Array(bytes).buffer);
+}
+
+/**
+ * Writes AAC, and H.264 where there is a picture, as MP4 without metadata or location. A sound loses
+ * the silence at its ends, so that it starts at once and the drawn mouth keeps in step with it.
+ */
 export async function convertRecording(
   file: string,
   container: string,
   target: string,
 ): Promise<RecordingKind> {
+  const source = input(file, container);
   const { kind, seconds } = await probe(file, container);
-  const picture = `-map 0:V:0 -vf fps=30,${FIT_960} -pix_fmt yuv420p -c:v libx264 -preset veryfast`;
-  const options = [
-    kind === 'video' ? picture : '-vn',
-    '-map 0:a:0? -c:a aac -b:a 96k -ac 1 -ar 44100',
-    '-map_metadata -1 -map_chapters -1 -fflags +bitexact -movflags +faststart',
-    `-t ${LONGEST_SECONDS + 1} -nostdin -y -f mp4`,
-  ];
-  await run('ffmpeg', [...input(file, container), ...options.join(' ').split(' '), target]);
-  const converted = await probe(target, 'mov');
-  const isCutOff = container === 'mov' && converted.seconds < seconds * 0.9 - 0.2;
-  if (converted.seconds === 0 || isCutOff) {
-    throw new FileFault('broken_file');
+  if (kind === 'video') {
+    const picture = `-map 0:V:0 -vf fps=30,${FIT_960} -pix_fmt yuv420p -c:v libx264 -preset veryfast`;
+    await encode(source, picture, target);
+    checkLength(container, seconds, (await probe(target, 'mov')).seconds);
+  } else {
+    const samples = await listenTo(source);
+    checkLength(container, seconds, samples.length / LISTENING_RATE);
+    const { start, end } = speechSpan(samples, LISTENING_RATE);
+    const trim = `atrim=${start.toFixed(2)}:${end.toFixed(2)}`;
+    await encode(source, `-vn -af asetpts=N/SR/TB,${trim},asetpts=N/SR/TB`, target);
   }
   return kind;
 }
