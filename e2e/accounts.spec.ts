@@ -1,13 +1,16 @@
 import { readFile } from 'node:fs/promises';
+import { samplePhoto } from '../backend/media/testing/sampleFiles';
 import {
   button,
   enterPin,
   finishPairing,
   NO_EXERCISES_YET,
+  pairByLink,
   pairThroughScreens,
   signInThroughScreens,
   tap,
 } from './support/device';
+import { stored } from './support/exercise';
 import { expect, test } from './support/fixtures';
 
 test('a wrong code is named, an unreachable server offers a retry, and any spelling works', async ({
@@ -93,4 +96,67 @@ test("a therapist's sign-in in a shared browser stays in its tab and ends when i
   await page.clock.fastForward('00:20');
   await page.clock.fastForward('31:00');
   await expect(page.getByText('nach 30 Minuten ohne Eingabe')).toBeVisible();
+});
+
+test("another patient's link asks to pair, while the device's own spent link just opens the app", async ({
+  server,
+  therapist,
+  newDevice,
+}) => {
+  const [first, second] = [await therapist.addPatient(), await therapist.addPatient()];
+  await therapist.assign(first, ['Apfel'], { area: 'reading' });
+  const page = await newDevice();
+  await pairByLink(page, server, first.inviteCode!);
+  await button(page, /Üben starten/).waitFor();
+  await page.goto(`${server.url}/#code=${first.inviteCode}`);
+  await expect(button(page, /Üben starten/)).toBeVisible();
+  await pairByLink(page, server, second.inviteCode!);
+  await expect(page.getByText(NO_EXERCISES_YET)).toBeVisible();
+});
+
+test('signing out ends a paused round, which is sent when the patient returns', async ({
+  server,
+  therapist,
+  openAsPatient,
+}) => {
+  const patient = await therapist.addPatient();
+  await therapist.assign(patient, ['Apfel', 'Hund'], { area: 'reading' });
+  const page = await openAsPatient(patient);
+  for (const step of [/Üben starten/, 'Bild: Apfel', 'Pause']) {
+    await tap(button(page, step));
+  }
+  await stored(page);
+  await page.goto(`${server.url}/app/einstellungen`);
+  await tap(button(page, 'Abmelden'));
+  await tap(button(page, 'Ja, abmelden'));
+  await button(page, 'Ich bin Patient/in').waitFor();
+  await pairByLink(page, server, await therapist.invite(patient));
+  await expect
+    .poll(async () => (await therapist.client.ok('GET', `/reports/${patient.id}`)).sessions)
+    .toMatchObject([{ state: 'abandoned' }]);
+});
+
+test("a patient deleted elsewhere leaves no photo or draft on the therapist's device", async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  const { id: patientId } = await therapist.addPatient();
+  const photoKey = (await therapist.client.upload(await samplePhoto(), 'a.jpg', patientId)).body
+    .key;
+  const item = await therapist.client.ok('POST', '/items', {
+    type: 'word',
+    text: 'Bello',
+    patientId,
+    photoKey,
+  });
+  const page = await openAsTherapist(`/app/eintrag/${item.id}`);
+  await page.getByRole('textbox', { name: 'Wort', exact: true }).fill('Bellos Korb');
+  const traces = async () => {
+    const state = JSON.stringify(await page.context().storageState({ indexedDB: true }));
+    return [photoKey, 'Bellos Korb', patientId].filter(trace => state.includes(trace)).length;
+  };
+  await expect.poll(traces).toBe(3);
+  await therapist.client.ok('DELETE', `/patients/${patientId}`);
+  await page.goto(new URL('/', page.url()).href);
+  await expect.poll(traces).toBe(0);
 });

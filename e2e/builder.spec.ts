@@ -6,7 +6,7 @@ import type { PracticeSet, SetFeed } from '../domain/model/practiceSet';
 import { button, SIZES } from './support/device';
 import { pictures } from './support/exercise';
 import { expect, test } from './support/fixtures';
-import type { TherapistApi } from './support/therapistApi';
+import { TherapistApi } from './support/therapistApi';
 
 const pathOf = (patient: Patient, set?: PracticeSet): string =>
   `/app/set/${patient.id}${set ? `/${set.id}` : ''}`;
@@ -189,7 +189,7 @@ test('pasted words wait for a picture and stay with their patient', async ({
   openAsTherapist,
 }) => {
   const patient = await therapist.addPatient();
-  const other = await therapist.addPatient({ pseudonym: 'Frau M' });
+  const other = await therapist.addPatient({ pseudonym: 'Frau M', severity: 'mild' });
   const set = await therapist.assign(patient, ['Apfel'], { area: 'speaking' });
   const page = await openAsTherapist(pathOf(patient, set));
   await more(page, 'Wortliste einfügen');
@@ -214,7 +214,7 @@ test('pasted words wait for a picture and stay with their patient', async ({
     1,
   ]);
   expect(await setsOf(therapist, other)).toMatchObject([
-    { area: 'writing', status: 'draft', itemIds: saved.itemIds, waitingItemIds: [] },
+    { area: 'writing', difficulty: 4, status: 'draft', itemIds: saved.itemIds, waitingItemIds: [] },
   ]);
 
   await page.goto(new URL(pathOf(patient, set), page.url()).href);
@@ -292,7 +292,7 @@ test('own items join the open set, and the set can be recorded', async ({
   await expectOrder(page, ['Apfel', 'Bello', 'Brot', 'Gisela']);
 
   await row(page, 'Apfel').click();
-  await button(page, 'Foto, Stimme, Video').click();
+  await button(page, 'Foto, Stimme, Video für alle').click();
   await expect(page).toHaveURL(new RegExp(`/eintrag/${set.itemIds[0]}`));
   await button(page, 'Zurück').click();
   await more(page, 'Speichern und Set aufnehmen');
@@ -317,4 +317,37 @@ test('an item added on another device is not lost on saving', async ({
   await expect(row(page, 'Bello')).toBeVisible();
   await leaveBy(page, button(page, 'Speichern').click());
   expect((await therapist.client.ok('GET', `/sets/${set.id}`)).waitingItemIds).toEqual([id]);
+});
+
+test("a family photo for a library word takes its place, and stays that patient's", async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  const patient = await therapist.addPatient();
+  const set = await therapist.assign(patient, ['Hund', 'Apfel'], { area: 'reading' });
+  const page = await openAsTherapist(pathOf(patient, set));
+  await row(page, 'Hund').click();
+  await button(page, 'Foto nur für Herr K').click();
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('group', { name: 'Foto' }).getByRole('button', { name: 'Galerie' }).click();
+  await (
+    await chooser
+  ).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() });
+  await button(page, 'Speichern').click();
+  await expect(row(page, 'Hund')).toContainText('Einziges Foto');
+  await leaveBy(page, button(page, 'Speichern').click());
+
+  const items = await new TherapistApi(therapist.client).library();
+  const [{ itemIds }] = await setsOf(therapist, patient);
+  expect(itemIds.map(id => items.find(item => item.id === id))).toMatchObject([
+    { text: 'Hund', article: 'der', patientId: patient.id, pictureKind: 'photo' },
+    { text: 'Apfel' },
+  ]);
+  expect(items.find(({ id }) => id === set.itemIds[0])?.replacedMedia).toEqual([]);
+
+  await therapist.client.ok('PATCH', `/patients/${patient.id}`, { interests: ['Xylografie'] });
+  await page.goto(new URL(`/app/vorschlag/${patient.id}`, page.url()).href);
+  await expect(page.getByText('Nichts im Vorschlag passt zu: Xylografie.')).toBeVisible();
+  await expect(page.getByText(/^Hund: Als einziges Foto/)).toBeVisible();
+  await expect(page.getByText(/\d+ ohne Aufnahme/)).toBeVisible();
 });

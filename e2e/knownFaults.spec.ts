@@ -5,6 +5,7 @@ import {
   picture,
   pictures,
   soundLog,
+  stored,
   storedPractice,
   wrongPicture,
 } from './support/exercise';
@@ -196,4 +197,27 @@ test('a video that is stopped before its first frame raises no error', async ({
   });
   await tap(button(page, 'Mund'));
   await expect(page.locator('video[data-stopped]')).toHaveJSProperty('readyState', 4);
+});
+
+test("on an iPad the next item's field gets the focus within the tap, or no keyboard would open", async ({
+  therapist,
+  openAsPatient,
+}) => {
+  const patient = await therapist.addPatient();
+  await therapist.assign(patient, ['Apfel', 'Hund'], { area: 'writing', difficulty: 4 });
+  const page = await openAsPatient(patient);
+  await page.addInitScript(() => {
+    CSS.supports = () => true;
+    addEventListener('click', () => (document.title = document.activeElement!.tagName));
+  });
+  await page.reload();
+  await tap(button(page, /Üben starten/));
+  await page.getByRole('textbox').fill('Apfel');
+  await tap(button(page, 'Prüfen'));
+  await page.locator('[inert] input').waitFor({ state: 'attached' });
+  await stored(page);
+  await tap(button(page, 'Weiter'));
+  await expect(page).toHaveTitle('INPUT');
+  await page.keyboard.type('Hund');
+  await expect(page.getByRole('textbox')).toHaveValue('Hund');
 });

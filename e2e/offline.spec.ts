@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, NO_EXERCISES_YET, openSignedIn, tap } from './support/device';
+import { button, NO_EXERCISES_YET, openSignedIn, pairByLink, tap } from './support/device';
 import { answerRight, picture, stored, storedPractice } from './support/exercise';
 import { expect, test } from './support/fixtures';
 
@@ -60,17 +60,7 @@ test('practice outlasts a server restart and signing out while it is down', asyn
     await server.start();
   }
 
-  await page.goto(`${server.url}/#code=${await therapist.invite(patient)}`);
-  for (const step of [
-    'Weiter',
-    'Ja, einverstanden',
-    'Ohne PIN',
-    'Ja, ohne PIN',
-    'Ton abspielen',
-    'Ja, ich höre es',
-  ]) {
-    await tap(button(page, step));
-  }
+  await pairByLink(page, server, await therapist.invite(patient));
   expect(page.url()).not.toContain('code=');
   const api = await server.redeem(await therapist.invite(patient));
   await expect
@@ -123,4 +113,46 @@ test('a set goes when it is unassigned, and a missing picture skips its trial', 
   await tap(button(page, 'Weiter'));
   await tap(button(page, 'Startseite'));
   await expect(page.getByText(NO_EXERCISES_YET)).toBeVisible();
+});
+
+test('a file that the server failed on is fetched again by itself', async ({
+  therapist,
+  newDevice,
+  server,
+}) => {
+  const patient = await therapist.addPatient();
+  await therapist.assign(patient, ['Apfel'], { area: 'speaking', difficulty: 3 });
+  const page = await newDevice();
+  const address = `**/media/${(await therapist.item('Apfel')).speechKey}`;
+  await page.route(address, route => route.fulfill({ status: 500, json: { error: 'internal' } }), {
+    times: 1,
+  });
+  const statuses: number[] = [];
+  page.on(
+    'response',
+    response => response.url().endsWith(address.slice(2)) && statuses.push(response.status()),
+  );
+  await openSignedIn(page, server, (await server.redeem(patient.inviteCode)).account);
+  await expect.poll(() => statuses).toEqual([500, 200]);
+});
+
+test('a second tab that learns of an edit leaves the running round alone', async ({
+  server,
+  therapist,
+  openAsPatient,
+}) => {
+  const patient = await therapist.addPatient();
+  const set = await therapist.assign(patient, ['Apfel', 'Hund'], { area: 'reading' });
+  const page = await openAsPatient(patient);
+  await tap(button(page, /Üben starten/));
+  await answerRight(page, set, await therapist.item('Apfel'));
+  await stored(page);
+  await therapist.client.ok('PATCH', `/sets/${set.id}`, { difficulty: 2 });
+  const other = await page.context().newPage();
+  await Promise.all([other.waitForResponse('**/progress'), other.goto(server.url)]);
+  await Promise.all([other.waitForResponse('**/progress'), other.reload()]);
+  await answerRight(page, set, await therapist.item('Hund'));
+  await expect
+    .poll(async () => (await therapist.client.ok('GET', `/reports/${patient.id}`)).sessions)
+    .toMatchObject([{ state: 'finished' }]);
 });

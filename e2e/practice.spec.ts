@@ -7,6 +7,7 @@ import {
   listen,
   picture,
   pictures,
+  soundLog,
   stored,
   storedPractice,
   wrongPicture,
@@ -263,4 +264,36 @@ test('helps are recorded, and the left setting keeps everything on the left', as
       (await storedPractice(api)).attempts.map(({ helpsUsed, tries }) => [helpsUsed.sort(), tries]),
     )
     .toEqual([[['audio', 'firstLetter', 'syllables', 'video'], 2]]);
+});
+
+test('an answer is followed by a tone, a pulse and the word, while the next item waits unseen', async ({
+  therapist,
+  openAsPatient,
+}) => {
+  const patient = await therapist.addPatient();
+  await therapist.assign(patient, ['Apfel', 'Hund'], { area: 'reading' });
+  const page = await openAsPatient(patient);
+  const pulses: number[][] = [];
+  await page.exposeFunction('notePulse', (pattern: number[]) => pulses.push(pattern));
+  await page.evaluate('navigator.vibrate = pattern => void notePulse(pattern)');
+  // A tone is two notes long, and shorter than any word.
+  const heard = async () =>
+    (await soundLog(page)).seconds.map(seconds => (seconds < 0.4 ? 'tone' : 'speech')).join(' ');
+
+  await tap(button(page, /Üben starten/));
+  await expect.poll(heard).toBe('speech');
+  await tap(wrongPicture(page, 'Apfel'));
+  await expect.poll(heard).toBe('speech tone');
+  await tap(picture(page, 'Apfel'));
+  await expect.poll(heard).toBe('speech tone tone speech');
+  expect(pulses.map(pattern => pattern.length)).toEqual([3, 1]);
+
+  await expect(page.locator('[inert] [aria-label="Bild: Hund"]')).toBeAttached();
+  await expect(button(page, 'Pause')).toHaveCount(1);
+  await skipTime(page, 700);
+  await page.keyboard.press('1');
+  await tap(button(page, 'Weiter'));
+  await expect(pictures(page).and(page.locator(':enabled'))).toHaveCount(2);
+  await tap(picture(page, 'Hund'));
+  await expect.poll(heard).toBe('speech tone tone speech tone speech');
 });

@@ -32,7 +32,9 @@ export async function addOutcomes(
       .execute();
     held.forEach(({ itemId, recent }) => byItem.set(itemId, JSON.parse(recent)));
   }
-  attempts.forEach(attempt => byItem.get(attempt.itemId)?.push(attempt));
+  for (const { itemId, answeredAt, correct, tries, optionCount } of attempts) {
+    byItem.get(itemId)?.push({ answeredAt, correct, tries, optionCount });
+  }
   const rows = Array.from(byItem, ([itemId, outcomes]) => ({
     patientId,
     area,

@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { SMALL_CATALOGUE } from '../library/testing/smallCatalogue';
@@ -104,4 +105,13 @@ test('a server killed during sync keeps all that it acknowledged', async () => {
   expect([...sessions, ...attempts].map(({ id }) => id)).toEqual(
     expect.arrayContaining(acknowledged),
   );
+});
+
+test('a set that the server does not know, as after a restore, gets a removal marker', async () => {
+  const { device, set } = await setScene(server());
+  const unknownId = randomUUID();
+  expect(await device.ok('GET', `/sets?since=&held=${set.id},${unknownId}`)).toMatchObject({
+    sets: [{ id: set.id }],
+    removedSetIds: [unknownId],
+  });
 });

@@ -92,6 +92,35 @@ test('the suggestion and "missed often" follow the latest results, and change no
   expect((await reportOf(scene)).sets[0]).toMatchObject({ suggestion: null, basis: null });
 });
 
+test('misses add up over the areas, but a suggestion stays in the area that earned it', async () => {
+  const scene = await setScene(server());
+  for (const area of ['speaking', 'speaking', 'writing']) {
+    await scene.device.ok(
+      'POST',
+      '/sessions/sync',
+      practiceOf(scene, { area }, { correct: false, tries: 2 }),
+    );
+  }
+  expect(await reportOf(scene)).toMatchObject({
+    sets: [{ suggestion: 'lower' }],
+    missedItems: [{ incorrect: 3, missedOften: true, areas: ['speaking', 'writing'] }],
+  });
+  await scene.therapist.ok('PATCH', `/sets/${scene.set.id}`, { area: 'reading' });
+  expect((await reportOf(scene)).sets).toMatchObject([{ suggestion: null, rounds: [] }]);
+});
+
+test('yes and no count as two options, also in a set of six pictures', async () => {
+  const scene = await setScene(server());
+  for (const tries of [1, 2]) {
+    await scene.device.ok(
+      'POST',
+      '/sessions/sync',
+      practiceOf(scene, { choiceCount: 6 }, { tries, optionCount: 2 }),
+    );
+  }
+  expect((await reportOf(scene)).sets).toMatchObject([{ atChance: true }]);
+});
+
 test('a patient who guesses between two pictures is always correct, and never offered "raise"', () => {
   const set = makePlayableSet(Array.from({ length: 20 }, (_, index) => makeItem(`Wort${index}`)));
   const advice = Array.from({ length: 50 }, (_, seed) => {
@@ -102,6 +131,7 @@ test('a patient who guesses between two pictures is always correct, and never of
         ...sessions[0],
         tallyByDay: attempts.reduce(withAttempt, {}),
       })),
+      rounds.flatMap(({ attempts }) => attempts.map(({ optionCount }) => optionCount)),
     );
   });
   expect(advice.every(({ basis }) => basis?.correct === 40)).toBe(true);

@@ -1,3 +1,4 @@
+import { groupedBy } from '../../domain/library/derived';
 import type { ItemIndex } from '../../domain/library/itemIndex';
 import { itemLabel } from '../../domain/model/item';
 import type { PracticeSet } from '../../domain/model/practiceSet';
@@ -23,14 +24,15 @@ const MOST_MISSED = 20;
 
 async function readRounds(
   db: Db,
-  setId: string,
+  { id, area }: PracticeSet,
   limit: number,
   difficulty?: number,
 ): Promise<SessionDigest[]> {
   const all = db
     .selectFrom('sessions')
     .selectAll()
-    .where('setId', '=', setId)
+    .where('setId', '=', id)
+    .where('area', '=', area)
     .where('state', '=', 'finished')
     .where('repeat', '=', 0);
   const chosen = difficulty === undefined ? all : all.where('difficulty', '=', difficulty);
@@ -40,11 +42,24 @@ async function readRounds(
   );
 }
 
-async function reportOnSet(
-  db: Db,
-  { id, name, area, difficulty, status }: PracticeSet,
-): Promise<SetReport> {
-  const rounds = (await readRounds(db, id, MOST_ROUNDS)).map(sessionTally);
+async function readOptionCounts(db: Db, rounds: SessionDigest[]): Promise<number[]> {
+  const counts = [];
+  for (const { id } of rounds) {
+    counts.push(
+      ...(await db
+        .selectFrom('attempts')
+        .select('optionCount')
+        .where('sessionId', '=', id)
+        .execute()),
+    );
+  }
+  return counts.map(({ optionCount }) => optionCount);
+}
+
+async function reportOnSet(db: Db, set: PracticeSet): Promise<SetReport> {
+  const { id, name, area, difficulty, status } = set;
+  const rounds = (await readRounds(db, set, MOST_ROUNDS)).map(sessionTally);
+  const pooled = await readRounds(db, set, POOLED_SESSIONS, difficulty);
   return {
     id,
     name,
@@ -52,7 +67,7 @@ async function reportOnSet(
     difficulty,
     status,
     rounds,
-    ...adviseOn(await readRounds(db, id, POOLED_SESSIONS, difficulty)),
+    ...adviseOn(pooled, await readOptionCounts(db, pooled)),
   };
 }
 
@@ -94,11 +109,14 @@ async function readWeeks(
 }
 
 async function readMissedItems(db: Db, patientId: string, index: ItemIndex): Promise<MissedItem[]> {
-  return (await readOutcomes(db, patientId))
-    .flatMap(({ area, itemId, recent }) => {
+  const outcomes = (await readOutcomes(db, patientId)).flatMap(({ area, itemId, recent }) =>
+    recent.map(outcome => ({ ...outcome, area, itemId })),
+  );
+  return [...groupedBy(outcomes, ({ itemId }) => [itemId])]
+    .flatMap(([itemId, ofItem]) => {
       const item = index.byId.get(itemId);
       return item && isVisibleTo(patientId, item)
-        ? [{ itemId, area, text: itemLabel(item), photoKey: item.photoKey, ...missesOf(recent) }]
+        ? [{ itemId, text: itemLabel(item), photoKey: item.photoKey, ...missesOf(ofItem) }]
         : [];
     })
     .filter(({ firstTryMisses }) => firstTryMisses > 0)

@@ -14,6 +14,7 @@ export async function readFeed(
   services: Services,
   { patientId, therapistId }: PatientCaller,
   since: string | undefined,
+  heldIds: readonly string[],
 ): Promise<SetFeed> {
   const { db } = services;
   // Read first: a change in between then leaves an old cursor, and the next call fetches again.
@@ -30,10 +31,14 @@ export async function readFeed(
   }
   const sets = await listSets(db, therapistId, patientId);
   const index = await itemIndexFor(services, therapistId);
+  const assigned = sets.filter(set => set.status === 'assigned');
+  // After a restore, a device can hold a set that the server has never had.
+  const removed = new Set([...sets.map(set => set.id), ...heldIds]);
+  assigned.forEach(set => removed.delete(set.id));
   return {
     cursor,
-    sets: sets.filter(set => set.status === 'assigned').map(set => toPlayableSet(set, index)),
-    removedSetIds: sets.filter(set => set.status !== 'assigned').map(set => set.id),
+    sets: assigned.map(set => toPlayableSet(set, index)),
+    removedSetIds: [...removed],
     patient,
   };
 }

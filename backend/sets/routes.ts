@@ -12,10 +12,10 @@ export const setRoutes = [
     method: 'GET',
     path: '/sets',
     access: 'both',
-    query: object({ since: string(), patientId: uuid }),
+    query: object({ since: string(), held: string(), patientId: uuid }),
     async handle({ services, caller, query }) {
       if (caller.role === 'patient') {
-        return readFeed(services, caller, query.since);
+        return readFeed(services, caller, query.since, query.held?.match(/[^,]+/g) ?? []);
       }
       if (query.patientId) {
         await requireOwnPatient(services.db, caller.therapistId, query.patientId);

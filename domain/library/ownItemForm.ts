@@ -65,6 +65,11 @@ export function formOf(item: Item): OwnItemForm {
   };
 }
 
+/** A library item as one patient's own, to carry a photo that nobody else may see. */
+export function privateCopyForm(item: Item, id: string, patientId: string): OwnItemForm {
+  return { ...formOf(item), id, patientId, showsItemId: item.type === 'word' ? item.id : null };
+}
+
 type Wording = Pick<OwnItemForm, 'type' | 'text' | 'article'>;
 
 /** "der Rollator" is the word Rollator with its article. */

@@ -19,17 +19,18 @@ export interface SetReport
   rounds: Tally[];
 }
 
-/** Counted over an item's latest attempts in one area. */
+/** Counted over an item's latest attempts, in whichever area. */
 export interface ItemMisses {
   attempts: number;
   incorrect: number;
   firstTryMisses: number;
   missedOften: boolean;
+  /** Where it was not right at the first try. */
+  areas: Area[];
 }
 
 export interface MissedItem extends ItemMisses {
   itemId: string;
-  area: Area;
   text: string;
   photoKey: string | null;
 }

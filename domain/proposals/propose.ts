@@ -1,5 +1,5 @@
 import { compareText } from '../library/derived';
-import { itemsWithIds, type ItemIndex } from '../library/itemIndex';
+import type { ItemIndex } from '../library/itemIndex';
 import { LIMITS } from '../limits';
 import { ITEM_TYPES, type Item } from '../model/item';
 import { effortOf, materialOf, ranksByArticulation } from './levelFit';
@@ -31,15 +31,9 @@ export function proposeItems(
       hardness(a) - hardness(b) ||
       compareText(a.id, b.id),
   );
-  const served = new Set(
-    [...itemsWithIds(index, present), ...options.map(({ item }) => item)].flatMap(item =>
-      interestsServed(item, context, index),
-    ),
-  );
   return {
     items: options.map(option => toProposed(option, context)),
     fillUpCount: context.patient.interests.length > 0 ? options.filter(isFillUp).length : 0,
-    uncoveredInterests: context.patient.interests.filter(interest => !served.has(interest)),
   };
 }
 

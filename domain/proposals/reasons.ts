@@ -1,8 +1,8 @@
 import { matchesOfInterest } from '../library/interestMatches';
-import type { ItemIndex } from '../library/itemIndex';
+import { itemsWithIds, type ItemIndex } from '../library/itemIndex';
 import type { Item } from '../model/item';
 import { effortOf, ranksByArticulation } from './levelFit';
-import type { ProposalContext, Reason, ReasonSource } from './types';
+import type { ProposalContext, ProposalPatient, Reason, ReasonSource } from './types';
 
 const MASTERED_RUN = 3;
 const MISSES_TO_RETURN = 2;
@@ -60,4 +60,16 @@ export function interestsServed(item: Item, context: ProposalContext, index: Ite
 /** The reason line of an item that is in a set already. */
 export function reasonFor(item: Item, context: ProposalContext, index: ItemIndex): Reason {
   return toReason(item, interestsServed(item, context, index)[0] ?? null, context);
+}
+
+/** The patient's interests that none of these items serves. */
+export function uncoveredInterests(
+  { interests }: ProposalPatient,
+  itemIds: readonly string[],
+  index: ItemIndex,
+): string[] {
+  const items = itemsWithIds(index, itemIds);
+  return interests.filter(
+    interest => !items.some(item => matchesOfInterest(interest, index).has(item)),
+  );
 }

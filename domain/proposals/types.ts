@@ -47,6 +47,4 @@ export interface Proposal {
   items: ProposedItem[];
   /** How many are everyday material because the interests gave too few. */
   fillUpCount: number;
-  /** Interests that nothing in the set serves. */
-  uncoveredInterests: string[];
 }

@@ -1,6 +1,8 @@
 import { itemsWithIds, type ItemIndex } from '../library/itemIndex';
 import type { Item } from '../model/item';
+import type { Severity } from '../model/patient';
 import { isPictureChoice, type Area, type PracticeSet } from '../model/practiceSet';
+import { defaultDifficulty, defaultDistractors } from './defaults';
 import { isVisibleTo, obstacleIn, type Obstacle } from './playability';
 
 export type SetContents = Pick<PracticeSet, 'itemIds' | 'waitingItemIds'>;
@@ -68,13 +70,16 @@ export function withVeto(vetoes: Vetoes, itemId: string, distractorId: string): 
 
 export type SetCopy = Omit<PracticeSet, 'id' | 'therapistId' | 'revision' | 'updatedAt'>;
 
-/** A draft copy for another area or patient. Its `itemIds` may be empty, which cannot be saved. */
+/**
+ * A draft copy for another area or patient, at the defaults of `newSeverity` if that differs.
+ * Its `itemIds` may be empty, which cannot be saved.
+ */
 export function duplicateSet(
   set: Omit<SetCopy, 'status'>,
-  destination: Destination,
+  destination: Destination & { newSeverity?: Severity },
   index: ItemIndex,
 ): { copy: SetCopy; leftOut: LeftOut[] } {
-  const { area, patientId } = destination;
+  const { area, patientId, newSeverity } = destination;
   const { leftOut, ...contents } = sortIntoSet(
     [...set.itemIds, ...set.waitingItemIds],
     destination,
@@ -84,8 +89,8 @@ export function duplicateSet(
     leftOut,
     copy: {
       name: set.name,
-      difficulty: set.difficulty,
-      distractors: set.distractors,
+      difficulty: newSeverity ? defaultDifficulty(newSeverity, area) : set.difficulty,
+      distractors: newSeverity ? defaultDistractors(newSeverity) : set.distractors,
       area,
       patientId,
       ...contents,

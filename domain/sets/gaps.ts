@@ -3,7 +3,8 @@ import {
   playableItems,
   type SetOutline,
 } from '../distractors/chooseDistractors';
-import type { ItemIndex } from '../library/itemIndex';
+import { itemsWithIds, type ItemIndex } from '../library/itemIndex';
+import { isOwn } from '../library/names';
 import type { Item } from '../model/item';
 
 export interface MediaGaps {
@@ -45,4 +46,11 @@ export function reviewChoices(set: SetOutline, index: ItemIndex): Map<string, Ch
       },
     ]),
   );
+}
+
+/** The own photos that would stand alone among drawings. */
+export function lonePhotos(set: SetOutline, index: ItemIndex): Item[] {
+  const own = itemsWithIds(index, set.itemIds).filter(isOwn);
+  const reviews = own.length > 0 ? reviewChoices(set, index) : null;
+  return own.filter(item => reviews?.get(item.id)?.isLonePhoto);
 }

@@ -1,9 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { FONT_SCALE_LIMITS } from '../../src/theme';
 import { SIZES } from './device';
 
+const LEAST = { touch: 64, body: 22, tick: 18 };
+
 /** Runs in the page. Text inside a picture or figure is a chart tick. */
-function measure({ touch, body, tick }: { touch: number; body: number; tick: number }): string[] {
+function measure({ touch, body, tick }: typeof LEAST): string[] {
   const faults: string[] = [];
   const scope = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
   const name = (element: Element) => (element.ariaLabel ?? element.textContent ?? '').slice(0, 40);
@@ -37,7 +40,52 @@ function measure({ touch, body, tick }: { touch: number; body: number; tick: num
   return faults;
 }
 
-/** Checks what is on screen at phone, tablet and PC size. `SCREENSHOTS=FOLDER` keeps a picture of each. */
+/** Runs in the page: scales the text as a phone's font setting does, which leaves icons alone. */
+function scaleText(factor: number): void {
+  for (const rule of [...document.styleSheets].flatMap(sheet => [...sheet.cssRules])) {
+    for (const name of ['font-size', 'line-height']) {
+      const size = rule instanceof CSSStyleRule && rule.style.getPropertyValue(name);
+      if (size && size.endsWith('px')) {
+        rule.style.setProperty(name, `${parseFloat(size) * factor}px`);
+      }
+    }
+  }
+}
+
+/** Runs in the page. The library's tiles are left out: they are sized by the system's scale, which a browser lacks. */
+function spillingText(): string[] {
+  return [...document.querySelectorAll('button:not([role=checkbox]) [dir]')]
+    .filter(text => {
+      const [inner, outer] = [text, text.closest('button')!].map(each =>
+        each.getBoundingClientRect(),
+      );
+      return (
+        inner.right > outer.right + 1 ||
+        inner.left < outer.left - 1 ||
+        inner.bottom > outer.bottom + 1
+      );
+    })
+    .map(text => `spills out of its button: ${text.textContent}`);
+}
+
+async function keepPicture(page: Page, name: string): Promise<void> {
+  if (process.env.SCREENSHOTS) {
+    await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
+  }
+}
+
+async function expectLargeTextToFit(page: Page, screen: string, scale: number): Promise<void> {
+  await page.evaluate(scaleText, scale);
+  const faults = [...(await page.evaluate(measure, LEAST)), ...(await page.evaluate(spillingText))];
+  await keepPicture(page, `large-${screen}`);
+  await page.evaluate(scaleText, 1 / scale);
+  expect.soft([...new Set(faults)], `${screen} with the largest font`).toEqual([]);
+}
+
+/**
+ * Checks what is on screen at phone, tablet and PC size, and with the largest system font.
+ * `SCREENSHOTS=FOLDER` keeps a picture of each.
+ */
 export async function expectAccessible(page: Page, screen: string): Promise<void> {
   await expect(page.getByText('Einen Moment …').filter({ visible: true })).toHaveCount(0);
   await page.getByRole('heading').first().waitFor();
@@ -55,11 +103,12 @@ export async function expectAccessible(page: Page, screen: string): Promise<void
       ...violations.flatMap(({ id, nodes }) =>
         nodes.slice(0, 3).map(({ html }) => `${id}: ${html.slice(0, 200)}`),
       ),
-      ...(await page.evaluate(measure, { touch: 64, body: 22, tick: 18 })),
+      ...(await page.evaluate(measure, LEAST)),
     ];
-    if (process.env.SCREENSHOTS) {
-      await page.screenshot({ path: `${process.env.SCREENSHOTS}/${size}-${screen}.png` });
-    }
+    await keepPicture(page, `${size}-${screen}`);
     expect.soft([...new Set(faults)], `${screen} at ${size} size`).toEqual([]);
+    if (size !== 'pc') {
+      await expectLargeTextToFit(page, `${size}-${screen}`, FONT_SCALE_LIMITS[size]);
+    }
   }
 }

@@ -91,6 +91,21 @@ export async function pairThroughScreens(
   await finishPairing(page, pin);
 }
 
+/** From an invite link to Patient Home, without a PIN. */
+export async function pairByLink(page: Page, server: ServerProcess, code: string): Promise<void> {
+  await page.goto(`${server.url}/#code=${code}`);
+  for (const step of [
+    'Weiter',
+    'Ja, einverstanden',
+    'Ohne PIN',
+    'Ja, ohne PIN',
+    'Ton abspielen',
+    'Ja, ich höre es',
+  ]) {
+    await tap(button(page, step));
+  }
+}
+
 export const NO_EXERCISES_YET =
   'Ihre Therapeutin oder Ihr Therapeut hat noch keine Übungen eingerichtet.';
 

@@ -17,13 +17,19 @@ export function wrongPicture(page: Page, text: string): Locator {
 
 /** Runs in the page: keeps count of the sounds that have begun, and of those playing at once. */
 export function installSoundLog(): void {
-  const log = { started: [] as number[], playing: new Set<HTMLMediaElement>(), mostAtOnce: 0 };
+  const log = {
+    started: [] as number[],
+    seconds: [] as number[],
+    playing: new Set<HTMLMediaElement>(),
+    mostAtOnce: 0,
+  };
   Object.assign(window, { soundLog: log });
   const { play } = HTMLMediaElement.prototype;
   HTMLMediaElement.prototype.play = async function playAndLog() {
     log.playing.add(this);
     await play.call(this);
     log.started.push(this.playbackRate);
+    log.seconds.push(this.duration);
     log.mostAtOnce = Math.max(
       log.mostAtOnce,
       [...log.playing].filter(({ paused }) => !paused).length,
@@ -33,7 +39,7 @@ export function installSoundLog(): void {
 
 export function soundLog(
   page: Page,
-): Promise<{ started: number[]; playing: number; mostAtOnce: number }> {
+): Promise<{ started: number[]; seconds: number[]; playing: number; mostAtOnce: number }> {
   return page.evaluate(
     `({ ...soundLog, playing: [...soundLog.playing].filter(media => !media.paused).length })`,
   );

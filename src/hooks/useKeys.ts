@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { hardwareKeys } from '../device/hardwareKeys';
+import { useSteadyCallback } from './useSteadyCallback';
 
 /** Keys pressed on a PC, outside text fields. */
 export function useKeys(onKey: (key: string) => void): void {
-  const handleKey = useEffectEvent(onKey);
-  useEffect(() => hardwareKeys.onKey(key => handleKey(key)), []);
+  const handleKey = useSteadyCallback(onKey);
+  useEffect(() => hardwareKeys.onKey(handleKey), [handleKey]);
 }

@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { LayoutSide } from '../../domain/model/patient';
 import { WIDE_FROM } from '../theme';
+import { LARGEST_FONT_SCALE } from '../theme/fontScale';
 
 const SIDE_SHARE = 0.62;
 const NARROWEST_PAGE = 360;
@@ -13,6 +14,8 @@ export interface PageSize {
   height: number;
   wide: boolean;
   side: LayoutSide;
+  /** How much the system's font setting enlarges text. */
+  fontScale: number;
 }
 
 /** The room that a screen has, after the patient's left or right setting. */
@@ -23,5 +26,11 @@ export function usePageSize(): PageSize {
     side === 'full'
       ? window.width
       : Math.min(window.width, Math.max(NARROWEST_PAGE, window.width * SIDE_SHARE));
-  return { width, height: window.height, wide: width >= WIDE_FROM, side };
+  return {
+    width,
+    height: window.height,
+    wide: width >= WIDE_FROM,
+    side,
+    fontScale: Math.min(window.fontScale, LARGEST_FONT_SCALE),
+  };
 }

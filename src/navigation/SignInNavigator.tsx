@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
+import { LazyInviteEntry } from '../components/signIn/LazyInviteEntry';
 import { serverAddress as storedAddress } from '../device/serverAddress';
 import { useObservable } from '../hooks/useObservable';
 import { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
@@ -9,8 +10,6 @@ import { lazyNamed } from './lazyNamed';
 import { RoleNavigation, STACK_OPTIONS, suspendedScreen } from './RoleNavigation';
 import { SIGN_IN_PATHS, type SignInRoutes } from './routes';
 
-// A paired patient never needs the forms and their libraries.
-const InviteEntry = lazyNamed(() => import('../components/signIn/InviteEntry'), 'InviteEntry');
 const TherapistSignInScreen = lazyNamed(
   () => import('../screens/signIn/TherapistSignInScreen'),
   'TherapistSignInScreen',
@@ -36,7 +35,7 @@ export function SignInNavigator({ serverAddress, cause }: SignInNavigatorProps):
   }
   if (code) {
     return (
-      <InviteEntry
+      <LazyInviteEntry
         serverAddress={serverAddress}
         linkedCode={code}
         onBack={() => linkedCode.set(null)}
@@ -52,7 +51,7 @@ export function SignInNavigator({ serverAddress, cause }: SignInNavigatorProps):
         </Stack.Screen>
         <Stack.Screen name="InviteEntry">
           {({ navigation }) => (
-            <InviteEntry serverAddress={serverAddress} onBack={navigation.goBack} />
+            <LazyInviteEntry serverAddress={serverAddress} onBack={navigation.goBack} />
           )}
         </Stack.Screen>
         <Stack.Screen name="TherapistSignIn">

@@ -33,8 +33,11 @@ export type TherapistRoutes = {
   PatientReport: { patientId: string };
   /** Without a `setId` it starts a new set. */
   SetBuilder: { patientId: string; setId?: string };
-  /** Without an `itemId` it makes a new own item; for a library item it edits the therapist's own media. */
-  ItemEditor: { itemId?: string; patientId?: string } | undefined;
+  /**
+   * Without an `itemId` it makes a new own item, from the library item `basedOn` if there is one.
+   * For a library item it edits the therapist's own media.
+   */
+  ItemEditor: { itemId?: string; patientId?: string; basedOn?: string } | undefined;
   RecordSet: { setId: string };
   Sources: undefined;
 };

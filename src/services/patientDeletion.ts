@@ -1,20 +1,36 @@
+import { validate as isUuid } from 'uuid';
 import { buildItemIndex, type ItemIndex } from '../../domain/library/itemIndex';
-import { currentUser } from './account/currentUser';
+import { api, currentUser } from './account/currentUser';
 import { failureCode } from './failure';
 import { itemIndexQuery } from './items';
 import { queryClient } from './queryClient';
 import { removeDraftsOf } from './storage/drafts';
+import { UNSENT } from './storage/unsent';
 import { dropUploadsOf } from './uploads/uploadQueue';
 
-/** Deletes a patient on the server, and whatever this device holds of them. */
-export async function deletePatient(patientId: string): Promise<void> {
-  const { client, media } = currentUser();
-  await client.delete(`/patients/${patientId}`).catch(error => {
-    // An earlier try arrived, but its answer did not; this device is still to be cleared.
-    if (failureCode(error) !== 'not_found') {
-      throw error;
+const LISTED_PATIENTS = 'patients';
+
+async function isNotFound(request: Promise<unknown>): Promise<boolean> {
+  try {
+    await request;
+    return false;
+  } catch (error) {
+    if (failureCode(error) === 'not_found') {
+      return true;
     }
-  });
+    throw error;
+  }
+}
+
+function forgetItemsOf(patientId: string): void {
+  queryClient.setQueryData<ItemIndex>(
+    itemIndexQuery.queryKey,
+    index => index && buildItemIndex(index.items.filter(item => item.patientId !== patientId)),
+  );
+}
+
+async function clearFromDevice(patientId: string): Promise<void> {
+  const { media } = currentUser();
   const items = queryClient.getQueryData<ItemIndex>(itemIndexQuery.queryKey)?.items ?? [];
   // Only library pictures are known to be nobody's; the rest is fetched again when needed.
   const harmless = new Set(
@@ -28,15 +44,37 @@ export async function deletePatient(patientId: string): Promise<void> {
   ]);
 }
 
+/** Deletes a patient on the server, and whatever this device holds of them. */
+export async function deletePatient(patientId: string): Promise<void> {
+  // An earlier try may have arrived without its answer; this device is still to be cleared.
+  await isNotFound(api().delete(`/patients/${patientId}`));
+  await clearFromDevice(patientId);
+}
+
+/** Clears what this device holds of patients who were deleted on another, or at their own request. */
+export async function clearDeletedPatients(listedIds: string[]): Promise<void> {
+  const { store } = currentUser();
+  const unsent = await Promise.all([UNSENT.drafts, UNSENT.uploads].map(store.keys));
+  const heldIds = new Set([
+    ...((await store.read<string[]>(LISTED_PATIENTS)) ?? []),
+    ...unsent.flat().map(key => key.split('/')[1] ?? ''),
+  ]);
+  for (const id of [...heldIds].filter(held => isUuid(held) && !listedIds.includes(held))) {
+    // The list may be older than the patient, so only the server's word on them counts.
+    if (await isNotFound(api().get(`/patients/${id}`))) {
+      await clearFromDevice(id);
+      forgetItemsOf(id);
+    }
+  }
+  await store.write({ [LISTED_PATIENTS]: listedIds });
+}
+
 /** Call it once the patient's screens are closed, or they would ask for the patient again. */
 export function forgetPatient(patientId: string): void {
   queryClient.removeQueries({
     predicate: ({ queryKey }) => queryKey.includes(patientId) || queryKey[0] === 'sets',
   });
-  queryClient.setQueryData<ItemIndex>(
-    itemIndexQuery.queryKey,
-    index => index && buildItemIndex(index.items.filter(item => item.patientId !== patientId)),
-  );
+  forgetItemsOf(patientId);
   void queryClient.invalidateQueries({
     predicate: ({ queryKey }) => queryKey[1] === 'overview' || queryKey[0] === 'items',
   });

@@ -35,8 +35,8 @@ export const typeface = { regular: 'Inter-Regular', bold: 'Inter-Bold' } as cons
 export const typeSize = { tick: 18, body: 22, heading: 26, title: 30, word: 40 } as const;
 
 export const TOUCH_SIZE = 64;
-/** Beyond this multiple of 22 pt, single words no longer fit a phone. */
-export const LARGEST_FONT_SCALE = 1.6;
+/** How far the system's font setting may enlarge 22 pt text before single words no longer fit. */
+export const FONT_SCALE_LIMITS = { phone: 1.25, tablet: 1.6 } as const;
 /** From this width on, a screen may use two columns. */
 export const WIDE_FROM = 720;
 export const SOFT_SHADOW = '0px 2px 10px rgba(26, 32, 44, 0.07)';

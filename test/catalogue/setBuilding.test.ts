@@ -5,6 +5,7 @@ import { INTERESTS } from '../../domain/model/interests';
 import { SEVERITIES } from '../../domain/model/patient';
 import { defaultSetSize, proposeProgramme } from '../../domain/proposals/programme';
 import { proposeItems } from '../../domain/proposals/propose';
+import { uncoveredInterests } from '../../domain/proposals/reasons';
 import { obstacleIn } from '../../domain/sets/playability';
 import { builtInSeed } from './seed';
 
@@ -12,15 +13,19 @@ const seed = builtInSeed();
 
 test.each(INTERESTS)('%s gets a full, playable set at every severity in every area', interest => {
   for (const severity of SEVERITIES) {
-    const programme = proposeProgramme(
-      { id: null, severity, interests: [interest], apraxia: false },
-      seed.index,
-    );
+    const patient = { id: null, severity, interests: [interest], apraxia: false };
+    const programme = proposeProgramme(patient, seed.index);
     expect(programme).toHaveLength(4);
-    for (const { area, items, uncoveredInterests, fillUpCount } of programme) {
+    for (const { area, items, fillUpCount } of programme) {
       expect(new Set(items.map(({ item }) => item.id)).size).toBe(defaultSetSize(severity, area));
       expect(items.filter(({ item }) => obstacleIn(area, item) !== null)).toEqual([]);
-      expect(uncoveredInterests).toEqual([]);
+      expect(
+        uncoveredInterests(
+          patient,
+          items.map(({ item }) => item.id),
+          seed.index,
+        ),
+      ).toEqual([]);
       expect(
         items.filter(({ reason }) => reason.interest === interest).length,
       ).toBeGreaterThanOrEqual(3);

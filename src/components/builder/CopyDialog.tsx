@@ -30,16 +30,18 @@ export function CopyDialog({ editor, onOpenCopy, onClose }: CopyDialogProps): Re
   const [area, setArea] = useState(editor.draft.area);
   const [patientId, setPatientId] = useState(editor.patient.id);
   const [id] = useState(() => newId());
+  const { pseudonym, severity } =
+    patients.data?.find(({ id: one }) => one === patientId) ?? editor.patient;
+  const newSeverity = severity === editor.patient.severity ? undefined : severity;
   const { copy, leftOut } = duplicateSet(
     { ...editor.set, itemIds: editor.draft.ids },
-    { area, patientId },
+    { area, patientId, newSeverity },
     editor.index,
   );
   const copying = useMutation({ mutationFn: () => createSet({ ...copy, id }) });
   const title = t('builder.copy.title');
 
   if (copying.isSuccess) {
-    const { pseudonym } = patients.data?.find(({ id: one }) => one === patientId) ?? editor.patient;
     return (
       <Dialog title={title} closeLabel={t('common.close')} onClose={onClose}>
         <Notice icon="check" text={t('builder.copy.created', { pseudonym })} />
@@ -63,6 +65,7 @@ export function CopyDialog({ editor, onOpenCopy, onClose }: CopyDialogProps): Re
           />
         )}
       </Loaded>
+      {newSeverity && <Notice text={t('builder.copy.otherSeverity')} />}
       {leftOut.length > 0 && (
         <Notice tone="caution" text={t('builder.copy.leftOut')}>
           {leftOut.map(({ item, reason }) => (

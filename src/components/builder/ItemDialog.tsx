@@ -19,6 +19,7 @@ interface ItemDialogProps {
   actions: ItemActions;
   item: Item;
   onEdit: () => void;
+  onPrivateCopy: () => void;
   onClose: () => void;
 }
 
@@ -27,6 +28,7 @@ export function ItemDialog({
   actions,
   item,
   onEdit,
+  onPrivateCopy,
   onClose,
 }: ItemDialogProps): ReactElement {
   const { t } = useTranslation();
@@ -67,6 +69,15 @@ export function ItemDialog({
       ))}
       <DistractorReview editor={editor} item={item} />
       <Row wrap>
+        {!isOwn(item) && item.type !== 'text' && (
+          <ActionButton
+            label={t('builder.item.privatePhoto', { pseudonym: editor.patient.pseudonym })}
+            icon="camera-account"
+            tone="soft"
+            style={flex.grow}
+            onPress={onPrivateCopy}
+          />
+        )}
         <ActionButton
           label={t(isOwn(item) ? 'builder.item.edit' : 'builder.item.media')}
           icon="camera"

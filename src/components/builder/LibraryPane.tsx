@@ -1,9 +1,10 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { searchItems, type ItemFilters } from '../../../domain/library/search';
 import type { Item } from '../../../domain/model/item';
-import { LARGEST_FONT_SCALE, space } from '../../theme';
+import { usePageSize } from '../../hooks/usePageSize';
+import { space } from '../../theme';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { NothingYet } from '../common/NothingYet';
@@ -32,7 +33,7 @@ export function LibraryPane({
   onMissing,
 }: LibraryPaneProps): ReactElement {
   const { t } = useTranslation();
-  const fontScale = Math.min(useWindowDimensions().fontScale, LARGEST_FONT_SCALE);
+  const { fontScale } = usePageSize();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<ItemFilters>({});
   const [isFiltering, setIsFiltering] = useState(false);

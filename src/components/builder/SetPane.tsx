@@ -1,11 +1,4 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-} from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,6 +9,7 @@ import type { Item } from '../../../domain/model/item';
 import { reasonFor } from '../../../domain/proposals/reasons';
 import { reviewChoices } from '../../../domain/sets/gaps';
 import { obstacleIn } from '../../../domain/sets/playability';
+import { useSteadyCallback } from '../../hooks/useSteadyCallback';
 import { space } from '../../theme';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
@@ -57,11 +51,7 @@ export function SetPane({
   const reviews = useMemo(() => reviewChoices(settled.set, settled.index), [settled]);
 
   const handlers = { open: onOpen, addPicture: onEdit, swap: actions.swap, remove: actions.remove };
-  const latest = useRef(handlers);
-  useEffect(() => {
-    latest.current = handlers;
-  });
-  const onAction = useCallback((action: RowAction, item: Item) => latest.current[action](item), []);
+  const onAction = useSteadyCallback((action: RowAction, item: Item) => handlers[action](item));
 
   const list = useRef<FlatList<Item>>(null);
   const shownCount = useRef(items.length);
@@ -92,13 +82,14 @@ export function SetPane({
   return (
     <GestureHandlerRootView role="region" aria-label={t('builder.list.label')} style={styles.pane}>
       <Row>
-        <AppText variant="bold" role="status" style={flex.fill}>
+        <AppText variant="bold" role="status" style={flex.grow}>
           {t('builder.size', { count: items.length, most: LIMITS.setItems })}
         </AppText>
         <ActionButton
           label={t(items.length === 0 ? 'builder.list.propose' : 'builder.list.proposeMore')}
           icon="auto-fix"
           tone={items.length === 0 ? 'main' : 'soft'}
+          style={flex.shrink}
           onPress={actions.propose}
         />
       </Row>

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isOwn } from '../../../domain/library/names';
 import type { Item } from '../../../domain/model/item';
 import type { SetStatus } from '../../../domain/model/practiceSet';
 import { practiceSetSchema } from '../../../domain/schemas/practiceSet';
@@ -83,9 +84,15 @@ export function SetWorkbench({ navigation, ...source }: SetWorkbenchProps): Reac
       navigation.navigate('RecordSet', { setId: set.id });
     });
 
-  function openEditor(item?: Item): void {
+  function openEditor(item: Item): void {
     close();
-    navigation.navigate('ItemEditor', item ? { itemId: item.id } : { patientId: patient.id });
+    navigation.navigate('ItemEditor', { itemId: item.id });
+  }
+
+  function makeOwnItem(basedOn?: string): void {
+    close();
+    newItems.expect(basedOn);
+    navigation.navigate('ItemEditor', { patientId: patient.id, ...(basedOn && { basedOn }) });
   }
 
   function paste(text: string): void {
@@ -135,7 +142,8 @@ export function SetWorkbench({ navigation, ...source }: SetWorkbenchProps): Reac
             actions={actions}
             width={width}
             onOpen={item => setOverlay({ itemId: item.id })}
-            onEdit={openEditor}
+            // A library word's dialog asks who is to see the photo.
+            onEdit={item => (isOwn(item) ? openEditor(item) : setOverlay({ itemId: item.id }))}
             onShowGaps={() => setOverlay('gaps')}
           />
         )}
@@ -152,10 +160,7 @@ export function SetWorkbench({ navigation, ...source }: SetWorkbenchProps): Reac
           handlers={{
             record,
             paste: () => paste(pasted),
-            newItem: () => {
-              newItems.expect();
-              openEditor();
-            },
+            newItem: () => makeOwnItem(),
             copy: () => setOverlay('copy'),
             saveDraft: () => saveAndLeave('draft'),
             unassign: () => saveAndLeave('draft'),
@@ -192,6 +197,7 @@ export function SetWorkbench({ navigation, ...source }: SetWorkbenchProps): Reac
           actions={actions}
           item={openItem}
           onEdit={() => openEditor(openItem)}
+          onPrivateCopy={() => makeOwnItem(openItem.id)}
           onClose={close}
         />
       )}

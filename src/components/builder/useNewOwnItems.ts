@@ -6,29 +6,34 @@ import { isVisibleTo } from '../../../domain/sets/playability';
 import type { SetEditor } from './useSetEditor';
 
 /**
- * Own items made between `expect()` and the return to this screen join the set. An item whose
- * upload is slow may arrive after the return, so the watch lasts until one has.
+ * Own items made between `expect()` and the return to this screen join the set, the first in place
+ * of `replacedId`. One whose upload is slow may arrive after the return, so the watch lasts until one has.
  */
 export function useNewOwnItems(
-  { index, patient }: SetEditor,
+  { index, patient, edit }: SetEditor,
   add: (ids: string[]) => void,
-): { expect: () => void; stop: () => void } {
-  const before = useRef<ItemIndex | null>(null);
+): { expect: (replacedId?: string) => void; stop: () => void } {
+  const watch = useRef<{ known: ItemIndex['byId']; replacedId?: string } | null>(null);
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    const known = before.current?.byId;
-    if (!known || !isFocused) {
+    if (!watch.current || !isFocused) {
       return;
     }
-    const made = index.items.filter(
-      item => !known.has(item.id) && isOwn(item) && isVisibleTo(patient.id, item),
-    );
-    if (made.length > 0) {
-      before.current = null;
-      add(made.map(item => item.id));
+    const { known, replacedId } = watch.current;
+    const madeIds = index.items
+      .filter(item => !known.has(item.id) && isOwn(item) && isVisibleTo(patient.id, item))
+      .map(item => item.id);
+    const [firstId] = madeIds;
+    if (firstId !== undefined) {
+      watch.current = null;
+      edit(({ ids }) => ({ ids: ids.map(id => (id === replacedId ? firstId : id)) }));
+      add(madeIds);
     }
-  }, [add, index, isFocused, patient.id]);
+  }, [add, edit, index, isFocused, patient.id]);
 
-  return { expect: () => (before.current = index), stop: () => (before.current = null) };
+  return {
+    expect: replacedId => (watch.current = { known: index.byId, replacedId }),
+    stop: () => (watch.current = null),
+  };
 }

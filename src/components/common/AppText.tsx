@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { LARGEST_FONT_SCALE, palette, typeface, typeSize } from '../../theme';
+import { palette, typeface, typeSize } from '../../theme';
+import { LARGEST_FONT_SCALE } from '../../theme/fontScale';
 
 interface AppTextProps extends TextProps {
   variant?: 'body' | 'muted' | 'bold' | 'heading' | 'title' | 'word';

@@ -16,8 +16,9 @@ export const AnswerText = memo(function AnswerTextContent({
   text,
   color,
 }: AnswerTextProps): ReactElement {
-  const { width } = usePageSize();
-  const fits = (size: number): boolean => text.length * size * LETTER_WIDTH < width - 32;
+  const { width, fontScale } = usePageSize();
+  const fits = (size: number): boolean =>
+    text.length * size * fontScale * LETTER_WIDTH < width - 32;
   const variant = fits(typeSize.word) ? 'word' : fits(typeSize.title) ? 'title' : 'heading';
   return (
     <AppText variant={variant} color={color} centered>

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { trialAt, type RunEvent } from '../../../domain/exercise/run';
 import { isOpen, type Step } from '../../../domain/exercise/step';
 import type { Trial } from '../../../domain/exercise/trials';
 import { haptics } from '../../device/haptics';
+import { useSteadyCallback } from '../../hooks/useSteadyCallback';
 import { currentUser } from '../../services/account/currentUser';
 import { silence } from '../../services/audio/audioFocus';
 import { interfaceSpeech } from '../../services/audio/interfaceSpeech';
@@ -132,7 +133,7 @@ export function useTrialAudio({
   }
 
   const before = useRef<{ position: number; step: Step } | null>(null);
-  const onProgress = useEffectEvent(() => {
+  const onProgress = useSteadyCallback(() => {
     const last = before.current;
     before.current = { position, step };
     if (last?.position !== position) {
@@ -143,7 +144,7 @@ export function useTrialAudio({
   });
   useEffect(
     () => (isActive ? onProgress() : undefined),
-    [isActive, position, step.phase, step.misses],
+    [onProgress, isActive, position, step.phase, step.misses],
   );
   useEffect(() => silence, []);
 

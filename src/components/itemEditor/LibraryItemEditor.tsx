@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { withArticle, type Item } from '../../../domain/model/item';
 import { AppText } from '../common/AppText';
+import { Notice } from '../common/Notice';
 import { EditorFrame } from './EditorFrame';
 import { useMediaEditing } from './useMediaEditing';
 
@@ -14,7 +15,7 @@ export function LibraryItemEditor({ item }: { item: Item }): ReactElement {
       title={item.title ?? withArticle(item)}
       media={media}
       saveItem={async () => item}
-      above={<AppText variant="muted">{t('itemEditor.libraryHint')}</AppText>}
+      above={<Notice tone="caution" icon="account-group" text={t('itemEditor.libraryHint')} />}
       columns={[
         item.type === 'text' ? <AppText>{item.text}</AppText> : media.card('photoKey'),
         item.type === 'text'

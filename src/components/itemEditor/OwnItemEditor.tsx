@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as randomUuid } from 'uuid';
 import type { ItemIndex } from '../../../domain/library/itemIndex';
-import { emptyForm, formOf } from '../../../domain/library/ownItemForm';
+import { emptyForm, formOf, privateCopyForm } from '../../../domain/library/ownItemForm';
 import type { Item } from '../../../domain/model/item';
 import type { Patient } from '../../../domain/model/patient';
 import { usePageSize } from '../../hooks/usePageSize';
@@ -23,6 +23,8 @@ interface OwnItemEditorProps {
   item: Item | undefined;
   /** The patient from whose set the editor was opened. */
   patientId: string | undefined;
+  /** The library item that a new one of this patient starts from. */
+  model: Item | undefined;
   patients: readonly Pick<Patient, 'id' | 'pseudonym' | 'interests'>[];
   index: ItemIndex;
   draft: ItemDraft | null;
@@ -32,6 +34,7 @@ interface OwnItemEditorProps {
 export function OwnItemEditor({
   item,
   patientId,
+  model,
   patients,
   index,
   draft,
@@ -39,15 +42,15 @@ export function OwnItemEditor({
 }: OwnItemEditorProps): ReactElement {
   const { t } = useTranslation();
   const { wide } = usePageSize();
-  const [initial] = useState(() =>
-    item
-      ? formOf(item)
-      : emptyForm(
-          draft?.values.id ?? randomUuid(),
-          patientId ?? null,
-          patientId !== undefined || patients.length === 0,
-        ),
-  );
+  const [initial] = useState(() => {
+    if (item) {
+      return formOf(item);
+    }
+    const id = draft?.values.id ?? randomUuid();
+    return model && patientId
+      ? privateCopyForm(model, id, patientId)
+      : emptyForm(id, patientId ?? null, patientId !== undefined || patients.length === 0);
+  });
   const [showsDraft, setShowsDraft] = useState(draft !== null);
   const known = index.byId.get(initial.id);
   const media = useMediaEditing(known);

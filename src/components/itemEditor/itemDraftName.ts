@@ -1,10 +1,10 @@
+import type { TherapistRoutes } from '../../navigation/routes';
+
 /** One draft for each item, and one for a new item of each patient. */
 export function itemDraftName({
   itemId,
   patientId,
-}: {
-  itemId?: string;
-  patientId?: string;
-}): string {
-  return `item-${itemId ?? `new-${patientId ?? 'general'}`}`;
+  basedOn = '',
+}: NonNullable<TherapistRoutes['ItemEditor']>): string {
+  return `item-${itemId ?? `new-${patientId ?? 'general'}${basedOn}`}`;
 }

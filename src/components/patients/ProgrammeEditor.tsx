@@ -11,6 +11,7 @@ import { FailureNotice } from '../common/FailureNotice';
 import { Notice } from '../common/Notice';
 import { PageFrame } from '../common/PageFrame';
 import { flex, Row } from '../common/Row';
+import { MediaGapsLine, ProgrammeWarnings } from './ProgrammeGaps';
 import { ProposedItemRow } from './ProposedItemRow';
 import { ProposedSetCard } from './ProposedSetCard';
 import { useProgramme, type PlannedSet, type ProgrammeSource } from './useProgramme';
@@ -28,7 +29,17 @@ export function ProgrammeEditor({ onDone, ...source }: ProgrammeEditorProps): Re
   const { question, allowLeaving } = useLeaveGuard(
     sets.some(set => set.rejectedIds.length > 0 && !set.movedToBuilder),
   );
-  const includedCount = sets.filter(set => set.included).length;
+  const outlines = sets
+    .filter(set => set.included)
+    .map(
+      set =>
+        programme.builderCopyOf(set) ?? {
+          ...set,
+          patientId: patient.id,
+          vetoes: {},
+          itemIds: set.items.map(({ item }) => item.id),
+        },
+    );
 
   function setCard(set: PlannedSet): ReactElement {
     const copy = programme.builderCopyOf(set);
@@ -85,9 +96,9 @@ export function ProgrammeEditor({ onDone, ...source }: ProgrammeEditorProps): Re
               onPress={onDone}
             />
             <ActionButton
-              label={t('therapist.programme.accept', { count: includedCount })}
+              label={t('therapist.programme.accept', { count: outlines.length })}
               icon="check"
-              disabled={includedCount === 0}
+              disabled={outlines.length === 0}
               busy={busy}
               style={flex.fill}
               onPress={() =>
@@ -101,7 +112,9 @@ export function ProgrammeEditor({ onDone, ...source }: ProgrammeEditorProps): Re
         </>
       }
     >
+      <ProgrammeWarnings patient={patient} index={index} sets={outlines} />
       {sets.map(setCard)}
+      <MediaGapsLine index={index} sets={outlines} />
       <DrawingsNote />
       {question}
     </PageFrame>

@@ -11,7 +11,7 @@ import { proposeSwap } from '../../../domain/proposals/propose';
 import type { ItemHistory, ProposedItem } from '../../../domain/proposals/types';
 import { changeSet, createSet, patientSetsQuery } from '../../services/sets';
 
-export interface PlannedSet extends Omit<ProposedSet, 'fillUpCount' | 'uncoveredInterests'> {
+export interface PlannedSet extends Omit<ProposedSet, 'fillUpCount'> {
   /** Made here, so that accepting again after a failure adds nothing twice. */
   id: string;
   included: boolean;

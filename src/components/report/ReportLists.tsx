@@ -30,7 +30,7 @@ export function ReportLists({
           {missedItems.map(
             ({
               itemId,
-              area,
+              areas,
               text,
               photoKey,
               missedOften,
@@ -38,7 +38,7 @@ export function ReportLists({
               incorrect,
               firstTryMisses,
             }) => (
-              <Row key={area + itemId}>
+              <Row key={itemId}>
                 <ItemPicture photoKey={photoKey} size={64} />
                 <View style={flex.fill}>
                   <AppText variant="bold">
@@ -52,7 +52,7 @@ export function ReportLists({
                   </AppText>
                   <AppText variant="muted">
                     {t('report.misses', {
-                      area: areaTitle(area),
+                      areas: areas.map(areaTitle).join(', '),
                       attempts,
                       incorrect,
                       firstTryMisses,

@@ -1,7 +1,8 @@
 export const itemEditor = {
   newTitle: 'Neuer Eintrag',
   editTitle: 'Eintrag ändern',
-  libraryHint: 'Ihre Fotos und Aufnahmen sehen nur Ihre Patienten.',
+  libraryHint:
+    'Das sehen und hören alle Ihre Patienten. Ein privates Foto gehört in einen eigenen Eintrag.',
   draftRestored: 'Ihr Entwurf ist wieder da.',
   draftWithoutMedia: 'Ihr Entwurf ist wieder da. Fotos und Aufnahmen fügen Sie bitte neu hinzu.',
   discardDraft: 'Entwurf verwerfen',

@@ -42,7 +42,8 @@ export const report = {
   lower: 'Leichter',
   missed: 'Häufige Fehler',
   noMisses: 'Keine Fehler in den letzten Versuchen.',
-  misses: '{{area}}, letzte {{attempts}}: {{incorrect}}× falsch, {{firstTryMisses}}× nicht sofort',
+  misses:
+    'Letzte {{attempts}}: {{incorrect}}× falsch, {{firstTryMisses}}× nicht sofort · {{areas}}',
   missedOften: 'Oft falsch',
   stars: 'Sterne',
   starsCaption: 'Sterne je Kalenderwoche',

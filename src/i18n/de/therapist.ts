@@ -50,6 +50,8 @@ export const therapist = {
     everyday: 'Alltag',
     summary: 'Stufe {{level}} · {{tasks}}',
     filledUp: 'Mit Alltagsmaterial aufgefüllt: {{count}}',
+    uncovered:
+      'Nichts im Vorschlag passt zu: {{interests}}. Dafür können Sie eigenes Material anlegen.',
     show: '{{area}} ansehen',
     hide: '{{area}} zuklappen',
     swap: '{{text}} tauschen',

@@ -5,16 +5,13 @@ import { ActionButton } from '../../components/common/ActionButton';
 import { FailureNotice } from '../../components/common/FailureNotice';
 import { Notice } from '../../components/common/Notice';
 import { Instruction } from '../../components/patient/Instruction';
+import { LazyInviteEntry } from '../../components/signIn/LazyInviteEntry';
 import { PinPad } from '../../components/signIn/PinPad';
 import { SignInFrame } from '../../components/signIn/SignInFrame';
 import { unlock } from '../../device/unlock';
-import { lazyNamed } from '../../navigation/lazyNamed';
 import { unlockAccount } from '../../services/account/account';
 import { checkPin, readAppLock } from '../../services/account/appLock';
-import { linkedCode } from '../../services/account/linkedCode';
 import type { SignedInUser } from '../../services/account/signedInUser';
-
-const InviteEntry = lazyNamed(() => import('../../components/signIn/InviteEntry'), 'InviteEntry');
 
 interface UnlockScreenProps {
   user: SignedInUser;
@@ -22,7 +19,7 @@ interface UnlockScreenProps {
 
 export function UnlockScreen({ user }: UnlockScreenProps): ReactElement {
   const { t } = useTranslation();
-  const [enteringCode, setEnteringCode] = useState(linkedCode.get() !== null);
+  const [enteringCode, setEnteringCode] = useState(false);
   const { data: lock } = useQuery({
     queryKey: ['appLock'],
     queryFn: () => readAppLock(user),
@@ -41,11 +38,7 @@ export function UnlockScreen({ user }: UnlockScreenProps): ReactElement {
 
   if (enteringCode) {
     return (
-      <InviteEntry
-        serverAddress={user.serverAddress}
-        linkedCode={linkedCode.get()}
-        onBack={() => setEnteringCode(false)}
-      />
+      <LazyInviteEntry serverAddress={user.serverAddress} onBack={() => setEnteringCode(false)} />
     );
   }
   const asksDevice = lock?.kind === 'device';

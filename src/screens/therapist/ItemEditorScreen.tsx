@@ -22,8 +22,8 @@ export function ItemEditorScreen({
   route,
 }: TherapistScreenProps<'ItemEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { itemId, patientId } = route.params ?? {};
-  const draftName = itemDraftName({ itemId, patientId });
+  const { itemId, patientId, basedOn } = route.params ?? {};
+  const draftName = itemDraftName({ itemId, patientId, basedOn });
   const index = useQuery(itemIndexQuery);
   const patients = useQuery(patientsQuery(useToday()));
   const draft = useQuery({
@@ -44,6 +44,7 @@ export function ItemEditorScreen({
         key={draftName}
         item={item}
         patientId={patientId}
+        model={basedOn === undefined ? undefined : index.data.byId.get(basedOn)}
         patients={patients.data}
         index={index.data}
         draft={draft.data}

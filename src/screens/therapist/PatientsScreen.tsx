@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { foldText } from '../../../domain/language/spelling';
@@ -14,6 +14,7 @@ import { TextField } from '../../components/common/TextField';
 import { PatientCard } from '../../components/patients/PatientCard';
 import { useTherapistNavigation } from '../../hooks/useTherapistNavigation';
 import { useToday } from '../../hooks/useToday';
+import { clearDeletedPatients } from '../../services/patientDeletion';
 import { patientsQuery } from '../../services/patients';
 import { space } from '../../theme';
 
@@ -25,6 +26,13 @@ export function PatientsScreen(): ReactElement {
   const [search, setSearch] = useState('');
   // Fetched anew whenever the list comes back into view.
   const patients = useQuery({ ...patientsQuery(useToday()), subscribed: useIsFocused() });
+  const { data: listed, dataUpdatedAt } = patients;
+  useEffect(() => {
+    if (listed) {
+      // After a failure, the next list tries again.
+      clearDeletedPatients(listed.map(({ id }) => id)).catch(() => undefined);
+    }
+  }, [listed, dataUpdatedAt]);
   return (
     <PageFrame
       title={t('therapist.tabs.Patients')}

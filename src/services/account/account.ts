@@ -1,5 +1,5 @@
 import { v4 as randomUuid } from 'uuid';
-import type { SignInAnswer } from '../../../domain/model/account';
+import type { Identity, SignInAnswer } from '../../../domain/model/account';
 import { secrets } from '../../device/secrets';
 import { serverAddress } from '../../device/serverAddress';
 import { inStorage } from '../failure';
@@ -7,6 +7,7 @@ import { queryClient } from '../queryClient';
 import { UNSENT } from '../storage/unsent';
 import { accountState, type SignOutCause } from './accountState';
 import { readAppLock } from './appLock';
+import { linkedCode } from './linkedCode';
 import { forgetSharedSignIn, rememberSharedSignIn, idleSharedSignIns } from './sharedSignIns';
 import {
   lockSecret,
@@ -86,6 +87,9 @@ export function restoreAccount(): Promise<void> {
       await clearUser(await openUser(abandoned, () => undefined), 'keep');
     }
     const stillSignedIn = signIn && (await readSecret(tokensSecret(signIn)));
+    if (stillSignedIn && signIn.inviteCode === linkedCode.get()) {
+      linkedCode.set(null);
+    }
     await (stillSignedIn ? enter(signIn) : showWelcome());
   });
 }
@@ -93,11 +97,11 @@ export function restoreAccount(): Promise<void> {
 /** A patient who enters a new code keeps their practice and chooses a new PIN. */
 export async function acceptSignIn(
   answer: SignInAnswer,
-  address: string,
-  lasting: boolean,
+  terms: Omit<SignIn, keyof Identity>,
 ): Promise<void> {
   const { accessToken, refreshToken, serverId, userId, role } = answer;
-  const signIn: SignIn = { serverId, userId, role, serverAddress: address, lasting };
+  const signIn: SignIn = { serverId, userId, role, ...terms };
+  const { lasting } = terms;
   const before = accountState.get();
   if ('user' in before) {
     before.user.close();

@@ -30,7 +30,7 @@ export async function signInWithEmailCode(
     '/auth/therapist/verify',
     { email, code },
   );
-  await acceptSignIn(data, serverAddress, ownDevice);
+  await acceptSignIn(data, { serverAddress, lasting: ownDevice });
 }
 
 export async function redeemInvite(serverAddress: string, inviteCode: string): Promise<void> {
@@ -42,7 +42,7 @@ export async function redeemInvite(serverAddress: string, inviteCode: string): P
       deviceName: Platform.select({ ios: 'iPad / iPhone', android: 'Android', default: 'Browser' }),
     },
   );
-  await acceptSignIn(data, serverAddress, true);
+  await acceptSignIn(data, { serverAddress, lasting: true, inviteCode });
   linkedCode.set(null);
 }
 

@@ -7,6 +7,7 @@ import { secrets } from '../../device/secrets';
 import { inStorage } from '../failure';
 import { createUserClient, type Credentials } from '../http/client';
 import { createMediaCache, type MediaCache } from '../media/mediaCache';
+import { endOpenRounds } from '../practice/storedPractice';
 import { openRecordStore, type RecordStore } from '../storage/recordStore';
 import { UNSENT } from '../storage/unsent';
 
@@ -14,6 +15,8 @@ export interface SignIn extends Identity {
   serverAddress: string;
   /** False for a therapist in a shared browser, whose sign-in ends with it or when idle. */
   lasting: boolean;
+  /** The spent code that paired this device. People reopen its link to start the app. */
+  inviteCode?: string;
 }
 
 /** Everything that belongs to one user of one server. Nothing in it is shared with another. */
@@ -78,6 +81,8 @@ export async function openUser(
     onClose: cleanUp => (closed ? cleanUp() : cleanUps.push(cleanUp)),
     closeAndClear: async unsent => {
       close();
+      // Full storage must not keep anyone from signing out.
+      await endOpenRounds(store).catch(() => undefined);
       await store.closeAndClear(unsent === 'keep' ? Object.values(UNSENT) : []);
       await media.closeAndClear();
       if (unsent === 'drop') {

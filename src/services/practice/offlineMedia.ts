@@ -3,11 +3,12 @@ import type { PlayableSet } from '../../../domain/model/practiceSet';
 import { spokenInterfaceTexts } from '../../i18n/spokenTexts';
 import { interfaceSpeech } from '../audio/interfaceSpeech';
 import { TONE_KEYS } from '../audio/tones';
-import { failureCode } from '../failure';
+import { failureCode, isRefusal } from '../failure';
 import type { MediaCache } from '../media/mediaCache';
 
 /** Leaves a lane free for whatever a screen asks for meanwhile. */
 const PARALLEL_DOWNLOADS = 3;
+const STOPPING_FAULTS = ['unreachable', 'storage', 'signed_out', 'unauthorized'];
 
 export interface DownloadProgress {
   done: number;
@@ -32,29 +33,30 @@ export async function keepMediaOffline(
 
   const queue = [...setKeys].filter(key => !stored.has(key));
   const progress = { done: 0, total: queue.length };
+  const faults: unknown[] = [];
   async function work(): Promise<void> {
     for (let key = queue.shift(); key !== undefined; key = queue.shift()) {
-      await media.download(key).catch((error: unknown) => {
-        // One file that the server lacks must not hold up the others.
-        if (['unreachable', 'storage', 'signed_out', 'unauthorized'].includes(failureCode(error))) {
-          queue.length = 0;
-          throw error;
+      try {
+        await media.download(key);
+      } catch (error) {
+        // One file that the server lacks or fails on must not hold up the others.
+        queue.length = STOPPING_FAULTS.includes(failureCode(error)) ? 0 : queue.length;
+        if (!isRefusal(error)) {
+          faults.push(error);
+          continue;
         }
-      });
+      }
       progress.done++;
       onProgress({ ...progress });
     }
   }
-  const outcomes = await Promise.allSettled(Array.from({ length: PARALLEL_DOWNLOADS }, work));
-  const failed = outcomes.find(
-    (outcome): outcome is PromiseRejectedResult => outcome.status === 'rejected',
-  );
-  if (failed) {
-    throw failed.reason;
-  }
+  await Promise.all(Array.from({ length: PARALLEL_DOWNLOADS }, work));
   for (const { speechKey, speechPath } of instructions.filter(
     instruction => !stored.has(instruction.speechKey),
   )) {
     await media.download(speechKey, speechPath);
+  }
+  if (faults.length > 0) {
+    throw faults[0];
   }
 }

@@ -8,6 +8,9 @@ import { createObservable, type Readable } from '../observable';
 import { unsentSessionIds } from './outbox';
 import { readPractice, writeFeed, writeHistory, type StoredPractice } from './storedPractice';
 
+/** The newest, which a restored server may lack. More would not fit an address. */
+const MOST_NAMED_SETS = 100;
+
 export interface PracticeSnapshot extends StoredPractice {
   /** The sessions of all the patient's devices, sent or not. */
   sessions: SessionDigest[];
@@ -56,7 +59,11 @@ export async function openPracticeData({ store, client }: SignedInUser): Promise
 
     pullSets: async () => {
       const { cursor, patient, sets } = snapshot.get();
-      const feed = await fetchJson<SetFeed>('/sets', { since: cursor });
+      const held = sets
+        .slice(-MOST_NAMED_SETS)
+        .map(({ id }) => id)
+        .join();
+      const feed = await fetchJson<SetFeed>('/sets', { since: cursor, held });
       if (feed.cursor === cursor && isSame(feed.patient, patient)) {
         return;
       }

@@ -1,11 +1,11 @@
-import { hasLapsed, interrupted, reduceRun, type Run } from '../../../domain/exercise/run';
+import { hasLapsed, interrupted, type Run } from '../../../domain/exercise/run';
 import type { PlayableSet } from '../../../domain/model/practiceSet';
 import type { SignedInUser } from '../account/signedInUser';
 import { Failure } from '../failure';
 import { loadPictures, newRound } from './newRound';
 import type { PracticeData } from './practiceData';
 import { createRunner, type Runner } from './runner';
-import { readOpenRounds, readRun, writeRound, type Round } from './storedPractice';
+import { endRound, readOpenRounds, readRun, writeRound, type Round } from './storedPractice';
 
 /** Starts, continues and abandons the patient's rounds; there is at most one open per set. */
 export interface Rounds {
@@ -43,15 +43,14 @@ export function createRounds(
     return onScreen;
   }
 
-  async function settle(): Promise<Round[]> {
+  async function settle(openingSetId?: string): Promise<Round[]> {
     const open: Round[] = [];
     for (const round of await readOpenRounds(store)) {
-      const paused = interrupted(round.run);
-      const isOutdated = assignedSet(round.set.id)?.revision !== round.set.revision;
-      if (round.set.id !== onScreen?.set.id && (isOutdated || hasLapsed(paused, Date.now()))) {
-        const run = reduceRun(paused, round.trials, { type: 'ended' }, Date.now());
-        await writeRound(store, { ...round, run }, [], round.run);
-        data.noteSession(run.session);
+      const { set, run } = round;
+      const mayRunInOtherTab = run.session.state === 'running' && set.id !== openingSetId;
+      const isOutdated = assignedSet(set.id)?.revision !== set.revision && !mayRunInOtherTab;
+      if (set.id !== onScreen?.set.id && (isOutdated || hasLapsed(interrupted(run), Date.now()))) {
+        data.noteSession(await endRound(store, round));
       } else {
         open.push(round);
       }
@@ -71,7 +70,7 @@ export function createRounds(
       return play(await newRound(ended.set, media, { repeating: ended.run.get() }), null);
     },
     open: async setId => {
-      const begun = (await settle()).find(({ set }) => set.id === setId);
+      const begun = (await settle(setId)).find(({ set }) => set.id === setId);
       if (begun) {
         await loadPictures(begun.set, media);
         const runner = play({ ...begun, run: interrupted(begun.run) }, begun.run);

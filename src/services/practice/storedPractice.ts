@@ -1,4 +1,4 @@
-import type { Run } from '../../../domain/exercise/run';
+import { interrupted, reduceRun, type Run } from '../../../domain/exercise/run';
 import type { Trial } from '../../../domain/exercise/trials';
 import type { PatientSettings } from '../../../domain/model/patient';
 import type { PlayableSet, SetFeed } from '../../../domain/model/practiceSet';
@@ -113,4 +113,18 @@ export async function writeRound(
     ...(changed && saved ? [sessionKey(saved.session)] : []),
     ...(isFinal(session.state) ? [TRIALS + set.id] : []),
   ]);
+}
+
+/** Ends a round that is not on screen. Its attempts are kept. */
+export async function endRound(store: RecordStore, round: Round): Promise<SessionDigest> {
+  const run = reduceRun(interrupted(round.run), round.trials, { type: 'ended' }, Date.now());
+  await writeRound(store, { ...round, run }, [], round.run);
+  return run.session;
+}
+
+/** Only the device abandons a session, so it does that before it forgets one. */
+export async function endOpenRounds(store: RecordStore): Promise<void> {
+  for (const round of await readOpenRounds(store)) {
+    await endRound(store, round);
+  }
 }

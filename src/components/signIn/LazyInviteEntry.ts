@@ -1,0 +1,4 @@
+import { lazyNamed } from '../../navigation/lazyNamed';
+
+/** A paired patient never needs the forms and their libraries. */
+export const LazyInviteEntry = lazyNamed(() => import('./InviteEntry'), 'InviteEntry');
