@@ -31,7 +31,7 @@ const SHAPES: Record<Viseme, Partial<MouthPose>> = {
   rest: {},
   P: { press: 1 },
   M: { press: 0.6 },
-  F: { open: 0.17, bite: 1, spread: 0.2 },
+  F: { open: 0.17, bite: 1 },
   T: { jaw: 0.16, open: 0.36, spread: 0.3, tongueTip: 1 },
   K: { jaw: 0.4, open: 0.5, spread: 0.2, tongueBack: 1 },
   N: { jaw: 0.22, open: 0.4, spread: 0.2, tongueTip: 1 },

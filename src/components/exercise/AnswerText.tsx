@@ -4,7 +4,7 @@ import { typeSize } from '../../theme';
 import { AppText } from '../common/AppText';
 
 /** A bold letter's mean width, as a share of the font size. */
-const LETTER_WIDTH = 0.62;
+const LETTER_WIDTH = { usual: 0.62, capital: 0.7 };
 
 interface AnswerTextProps {
   text: string;
@@ -17,8 +17,8 @@ export const AnswerText = memo(function AnswerTextContent({
   color,
 }: AnswerTextProps): ReactElement {
   const { width, fontScale } = usePageSize();
-  const fits = (size: number): boolean =>
-    text.length * size * fontScale * LETTER_WIDTH < width - 32;
+  const letterWidth = LETTER_WIDTH[text === text.toUpperCase() ? 'capital' : 'usual'];
+  const fits = (size: number): boolean => text.length * size * fontScale * letterWidth < width - 32;
   const variant = fits(typeSize.word) ? 'word' : fits(typeSize.title) ? 'title' : 'heading';
   return (
     <AppText variant={variant} color={color} centered>

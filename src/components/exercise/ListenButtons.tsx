@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { usePageSize } from '../../hooks/usePageSize';
 import { ActionButton } from '../common/ActionButton';
 import { Row } from '../common/Row';
 import type { TrialAudio } from './useTrialAudio';
@@ -12,12 +13,16 @@ interface ListenButtonsProps {
 /** Hearing the model again, at either speed. */
 export function ListenButtons({ audio }: ListenButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const { wide, fontScale } = usePageSize();
+  // Enlarged, the two labels would take a second row from the task.
+  const iconOnly = !wide && fontScale > 1;
   return (
     <Row wrap style={styles.row}>
       <ActionButton
         label={t('exercise.listen')}
         icon="volume-high"
         tone={audio.blocked ? 'main' : 'soft'}
+        iconOnly={iconOnly}
         style={styles.button}
         onPress={() => audio.play()}
       />
@@ -25,6 +30,7 @@ export function ListenButtons({ audio }: ListenButtonsProps): ReactElement {
         label={t('exercise.slowly')}
         icon="tortoise"
         tone="soft"
+        iconOnly={iconOnly}
         style={styles.button}
         onPress={() => audio.play(true)}
       />

@@ -43,22 +43,23 @@ export function mouthPaths({
   tongueBack,
 }: MouthPose): MouthPaths {
   const half = 50 + 12 * spread - 22 * round - 5 * open * open;
-  const innerHalf = half - 2 - 12 * round;
+  const innerHalf = half - 2 - 12 * round - 18 * bite;
   // A cubic curve reaches three quarters of its control points' height.
   const top = -open * (17 + 8 * round) - 9 * bite;
   const bottom = open * (48 - 6 * round) - 5 * bite;
-  const middle = (top + bottom) * (0.16 + 0.24 * round) - 2 * spread;
-  const pull = innerHalf * (0.55 + 0.45 * round + 0.2 * open);
+  const middle = (top + bottom) * (0.16 + 0.24 * round) - 2 * spread + 4 * bite;
+  const pull = innerHalf * (0.55 + 0.45 * round + 0.2 * open + 0.2 * bite);
   const curve = (to: number, height: number): string => {
     const side = Math.sign(to);
     const y = middle + ((height - middle) * 4) / 3;
     return `C${-side * pull} ${y} ${side * pull} ${y} ${to} ${middle}`;
   };
   const lipTop = top - (13 - 3 * spread + 5 * round - 5 * press);
-  const lipBottom = bottom + 18 - 3 * spread + 3 * round - 6 * press - 8 * bite;
+  const lipBottom = bottom + 18 - 3 * spread + 3 * round - 6 * press - 6 * bite;
   const flank = half * (0.62 + 0.3 * round);
   const lowerEdge = 3 + 34 * jaw + 8 * bite;
-  const tongueTop = lowerEdge - 5 - Math.min(16, lowerEdge) * tongueBack;
+  const tongueTop =
+    lowerEdge + 6 - 11 * Math.min(1, 8 * jaw) - Math.min(16, lowerEdge) * tongueBack;
   const tip = lowerEdge + 6 - (lowerEdge + 10) * tongueTip;
   const chin = 76 + 20 * jaw;
 
