@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { v5 as uuidV5 } from 'uuid';
 import type { Item, ItemType } from '../../domain/model/item';
 import { newItem, type ItemFacts } from '../items/newItem';
@@ -35,8 +36,11 @@ export interface LibraryEntry {
   boss: string | null;
 }
 
+// Relations name the same few words thousands of times.
+const ids = new LRUCache<string, string>({ max: 4000, memoMethod: name => uuidV5(name, ID_NAMESPACE) });
+
 export function libraryId(type: ItemType, key: string): string {
-  return uuidV5(`${type}:${key}`, ID_NAMESPACE);
+  return ids.memo(`${type}:${key}`);
 }
 
 export function syllablesOf(split: string): string[] {

@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { fromRoot, mustRun, say, tool } from './run.mjs';
+import { fromRoot, mustRun, readJson, say, tool } from './run.mjs';
 
 export const SERVER_FILE = fromRoot('dist/server/cli.mjs');
 
 const COMMON_INPUTS = ['domain', 'package-lock.json', 'scripts/lib/builds.mjs'];
+/** Loading their hundreds of small modules one by one would slow every start. */
+const BUNDLED = ['kysely', 'date-fns', 'uuid', '@streamparser/json'];
 const TEST_FILE = /\.test\.tsx?$|(^|[\\/])testing[\\/]/;
 
 function fingerprintOf(inputs) {
@@ -39,12 +41,13 @@ async function buildIfStale(name, inputs, result, build) {
 export const ensureServer = () =>
   buildIfStale('server', ['backend'], SERVER_FILE, async () => {
     const { build } = await import('esbuild');
+    const { dependencies } = readJson(fromRoot('package.json'));
     await build({
       absWorkingDir: fromRoot(),
       entryPoints: ['backend/cli.ts'],
       outfile: SERVER_FILE,
       bundle: true,
-      packages: 'external',
+      external: Object.keys(dependencies).filter(name => !BUNDLED.includes(name)),
       platform: 'node',
       format: 'esm',
       target: 'node20',
