@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { INTERESTS } from '../../domain/model/interests';
 import type { Item, ItemType } from '../../domain/model/item';
-import { drawingNamed } from '../media/drawings';
+import { readDrawings } from '../media/drawings';
 import { parseScene } from '../media/scene';
 import { unspeakableIn } from '../media/speechMarkup';
 import { libraryId, parseCatalogue, syllablesOf, type LibraryEntry } from './catalogue';
@@ -116,9 +116,10 @@ describe('relations', () => {
 });
 
 test('every drawing exists', async () => {
-  const layers = entries.flatMap(entry => (entry.scene ? parseScene(entry.scene) : []));
-  const results = await Promise.allSettled(layers.map(layer => drawingNamed(layer.drawing)));
-  expect(results.filter(result => result.status === 'rejected')).toEqual([]);
+  const scenes = entries.flatMap(entry => entry.scene ?? []);
+  const drawings = await readDrawings(scenes);
+  const names = scenes.flatMap(parseScene).map(layer => layer.drawing);
+  expect(names.filter(name => !drawings.has(name))).toEqual([]);
 });
 
 test('every text has both answers, and neither prevails overall', () => {

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { buildItemIndex, type ItemIndex } from '../../domain/library/itemIndex';
 import type { Db } from '../db/database';
 import { withMedia } from '../items/withMedia';
+import { createPainter, type Painter } from '../media/paintScene';
 import { speechRecipesOf, type Recipe } from '../media/recipes';
 import type { LibraryEntry } from './catalogue';
 
@@ -12,6 +13,7 @@ export interface Library {
   entries: LibraryEntry[];
   index: ItemIndex;
   recipes: Map<string, Recipe>;
+  paint: Painter;
   importedKeys: Set<string>;
 }
 
@@ -49,6 +51,7 @@ async function readLibrary(db: Db, version: string): Promise<Library> {
     entries,
     index: buildItemIndex(withMedia(items, media)),
     recipes: new Map(entries.flatMap(recipesOf)),
+    paint: createPainter(entries.flatMap(entry => entry.scene ?? [])),
     importedKeys: new Set(media.map(medium => medium.key)),
   };
 }

@@ -1,12 +1,12 @@
-import { readFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { LRUCache } from 'lru-cache';
+import { JSONParser } from '@streamparser/json';
 import { PACKAGE_ROOT } from '../packageRoot';
+import { parseScene } from './scene';
 
 /** Every drawing is SVG on a square of this edge. */
 export const DRAWING_EDGE = 128;
-const IDLE_MS = 20_000;
 const NOTO_FILE = createRequire(path.join(PACKAGE_ROOT, 'package.json')).resolve(
   '@iconify-json/noto/icons.json',
 );
@@ -22,25 +22,18 @@ const PROPS: Record<string, string> = {
   ground: inPercent('<rect fill="#9e9e9e" y="49" width="100" height="2" rx="1"/>'),
 };
 
-interface IconSet {
-  icons: Record<string, { body: string }>;
-  aliases: Record<string, { parent: string }>;
-}
-
-// Noto takes 25 MB as a file and more in memory, so it is held only while pictures are being made.
-const noto = new LRUCache<string, IconSet>({
-  max: 1,
-  ttl: IDLE_MS,
-  ttlAutopurge: true,
-  updateAgeOnGet: true,
-  fetchMethod: async file => JSON.parse(await readFile(file, 'utf8')) as IconSet,
-});
-
-export async function drawingNamed(name: string): Promise<string> {
-  const { icons, aliases } = await noto.forceFetch(NOTO_FILE);
-  const body = PROPS[name] ?? icons[aliases[name]?.parent ?? name]?.body;
-  if (body === undefined) {
-    throw new Error(`There is no drawing named "${name}"`);
+/** The drawings that these scenes need, by name. Noto's 25 MB are streamed, so the rest is never held. */
+export async function readDrawings(scenes: readonly string[]): Promise<Map<string, string>> {
+  const wanted = new Set(scenes.flatMap(parseScene).map(layer => layer.drawing));
+  const drawings = new Map(Object.entries(PROPS));
+  const parser = new JSONParser({ paths: ['$.icons.*'], keepStack: false });
+  parser.onValue = ({ key, value }): void => {
+    if (wanted.has(String(key))) {
+      drawings.set(String(key), (value as { body: string }).body);
+    }
+  };
+  for await (const chunk of createReadStream(NOTO_FILE)) {
+    parser.write(chunk);
   }
-  return body;
+  return drawings;
 }

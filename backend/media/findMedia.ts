@@ -4,7 +4,7 @@ import type { Caller } from '../http/route';
 import { audiencesOf } from '../items/attachments';
 import { currentLibrary } from '../library/currentLibrary';
 import type { Services } from '../services';
-import { cook, ensureBuiltIn } from './builtIn';
+import { ensureBuiltIn, speechFiles } from './builtIn';
 import { speechRecipesOf } from './recipes';
 import { mediaPath } from './store';
 
@@ -20,10 +20,10 @@ function recipeKeyOf(key: string): string {
 }
 
 async function inLibrary({ db, config }: Services, key: string): Promise<string | null> {
-  const { recipes, importedKeys } = await currentLibrary(db);
+  const { recipes, paint, importedKeys } = await currentLibrary(db);
   const recipe = recipes.get(recipeKeyOf(key));
   if (recipe) {
-    await ensureBuiltIn(config, recipeKeyOf(key), recipe);
+    await ensureBuiltIn(config, recipeKeyOf(key), recipe, paint);
     return mediaPath(config, 'built-in', key);
   }
   return importedKeys.has(key) ? mediaPath(config, 'imported', key) : null;
@@ -59,7 +59,7 @@ async function ownSpeech({ db }: Services, caller: Caller, key: string): Promise
     return null;
   }
   const recipe = new Map(speechRecipesOf(JSON.parse(row.item) as Item)).get(speechKey);
-  return (recipe && (await cook(speechKey, recipe)).get(key)) ?? null;
+  return (recipe && (await speechFiles(speechKey, recipe)).get(key)) ?? null;
 }
 
 /** Null both where there is no such medium and where this caller may not have it. */

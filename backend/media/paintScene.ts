@@ -1,17 +1,19 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
-import { DRAWING_EDGE, drawingNamed } from './drawings';
+import { DRAWING_EDGE, readDrawings } from './drawings';
 import { parseScene, type Layer } from './scene';
 
 const PIXELS = 512;
 /** In hundredths of the scene's edge. */
 const MARGIN = 5;
 
-async function layerAsSvg(layer: Layer, index: number): Promise<string> {
+function layerAsSvg(layer: Layer, index: number, drawings: Map<string, string>): string {
+  const drawing = drawings.get(layer.drawing);
+  if (drawing === undefined) {
+    throw new Error(`There is no drawing named "${layer.drawing}"`);
+  }
   // Drawings reuse the ids of their gradients, which must not meet in one document.
-  const body = (await drawingNamed(layer.drawing)).replace(
-    /(\bid="|url\(#|href="#)/g,
-    `$1layer${index}-`,
-  );
+  const body = drawing.replace(/(\bid="|url\(#|href="#)/g, `$1layer${index}-`);
   const scale = layer.size / DRAWING_EDGE;
   const transform = [
     `translate(${layer.x} ${layer.y})`,
@@ -22,9 +24,8 @@ async function layerAsSvg(layer: Layer, index: number): Promise<string> {
   return `<g transform="${transform}">${body}</g>`;
 }
 
-/** A scene as WebP on white. */
-export async function paintScene(scene: string): Promise<Buffer> {
-  const layers = await Promise.all(parseScene(scene).map(layerAsSvg));
+function paintScene(scene: string, drawings: Map<string, string>): Promise<Buffer> {
+  const layers = parseScene(scene).map((layer, index) => layerAsSvg(layer, index, drawings));
   const edge = 100 + 2 * MARGIN;
   const svg =
     '<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" ' +
@@ -34,4 +35,16 @@ export async function paintScene(scene: string): Promise<Buffer> {
     .flatten({ background: 'white' })
     .webp({ quality: 85, effort: 2 })
     .toBuffer();
+}
+
+/** Gives a scene as WebP on white. */
+export type Painter = (scene: string) => Promise<Buffer>;
+
+/** Paints any of these scenes; their drawings are read when the first is asked for. */
+export function createPainter(scenes: readonly string[]): Painter {
+  // Each thread that paints keeps some 10 MB afterwards.
+  const oneAtATime = pLimit(1);
+  let drawings: Map<string, string> | undefined;
+  return scene =>
+    oneAtATime(async () => paintScene(scene, (drawings ??= await readDrawings(scenes))));
 }

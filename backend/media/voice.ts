@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
+import pLimit from 'p-limit';
 import { PACKAGE_ROOT } from '../packageRoot';
 
 const IDLE_MS = 30_000;
@@ -17,9 +18,9 @@ export interface Utterance {
   sounds: TimedSound[];
 }
 
+const oneAtATime = pLimit(1);
 let worker: Worker | null = null;
 let idleTimer: NodeJS.Timeout | undefined;
-let queue: Promise<unknown> = Promise.resolve();
 
 function dismiss(): void {
   void worker?.terminate();
@@ -30,6 +31,7 @@ async function ask(markup: string): Promise<Utterance> {
   clearTimeout(idleTimer);
   const thread = (worker ??= new Worker(path.join(PACKAGE_ROOT, 'backend/media/voiceWorker.mjs'), {
     execArgv: [],
+    resourceLimits: { maxYoungGenerationSizeMb: 2 },
   }));
   thread.ref();
   thread.postMessage(markup);
@@ -46,7 +48,5 @@ async function ask(markup: string): Promise<Utterance> {
 
 /** Speaks eSpeak markup, one utterance after another. The voice takes memory only while in use. */
 export function utter(markup: string): Promise<Utterance> {
-  const utterance = queue.then(() => ask(markup));
-  queue = utterance.catch(() => undefined);
-  return utterance;
+  return oneAtATime(ask, markup);
 }

@@ -29,7 +29,7 @@ groups:
       level: 4
       band: 4
       interests: [Gesundheit]
-      scene: man-bald-medium-light-skin-tone 50 50 92; adhesive-bandage 50 28 30 turn=30
+      scene: man-medium-light-skin-tone-bald 50 50 92; adhesive-bandage 50 28 30 turn=30
       needs: [Mann, Pflaster]
       shows: [Glatze, Mann, Pflaster]
     - family: tabletten-zahl

@@ -113,7 +113,7 @@ groups:
       ipa: ˈɡlat͡sə
       band: 2
       example: Mit Glatze braucht man im Sommer einen Hut.
-      drawing: man-bald-medium-light-skin-tone
+      drawing: man-medium-light-skin-tone-bald
       alternatives: [Kahlkopf, Glatzkopf]
       visible: [Mann]
       close: [Locken]
