@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, SIZES, skipTime, tap } from './support/device';
+import { button, inOneInstant, SIZES, skipTime, tap } from './support/device';
 import {
   listen,
   picture,
@@ -12,9 +12,10 @@ import {
 import { expect, test } from './support/fixtures';
 
 async function tremble(page: Page, x: number, y: number, drift = 0): Promise<void> {
-  await skipTime(page, 700);
-  await page.mouse.click(x, y);
-  await page.mouse.click(x + drift, y);
+  await inOneInstant(page, async () => {
+    await page.mouse.click(x, y);
+    await page.mouse.click(x + drift, y);
+  });
 }
 
 test('a double tap neither spends the retry nor skips the feedback', async ({
@@ -46,10 +47,16 @@ test('a double tap neither spends the retry nor skips the feedback', async ({
   }
   // "Lösung zeigen", "Richtig" and "Weiter" follow each other on the same spot.
   const spot = (await button(page, 'Lösung zeigen').boundingBox())!;
-  for (const expected of ['War es richtig?', 'Richtig!', 'Sagen Sie das Wort.']) {
-    await tremble(page, spot.x + spot.width - 30, spot.y + 30);
-    await expect(button(page, expected)).toBeVisible();
+  const click = () => page.mouse.click(spot.x + spot.width - 30, spot.y + 30);
+  for (const next of ['Richtig', 'Weiter', 'Lösung zeigen']) {
+    await inOneInstant(page, async () => {
+      await click();
+      await button(page, next).waitFor();
+      await click();
+    });
   }
+  await expect(button(page, 'Sagen Sie das Wort.')).toBeVisible();
+  await expect(page.getByRole('heading', { name: /Aufgabe 2 von 2/ })).toBeVisible();
 });
 
 test('double letters are two quick taps, and a trembling tap lays one tile', async ({
@@ -91,9 +98,10 @@ test('the keyboard gives nothing away, has umlauts, and does not cover the input
   await page.keyboard.type('k');
   await tap(button(page, 'ä'));
   await page.keyboard.type('ze');
-  await skipTime(page, 700);
-  await page.keyboard.press('Enter');
-  await page.keyboard.press('Enter');
+  await inOneInstant(page, async () => {
+    await page.keyboard.press('Enter');
+    await page.keyboard.press('Enter');
+  });
   await expect(button(page, 'Noch ein Versuch.')).toBeAttached();
   await expect(input).toHaveValue('Käe');
   await page.keyboard.type('s');

@@ -31,7 +31,10 @@ async function runPlaywright() {
     [...tool('@playwright/test', 'playwright'), 'test', '--forbid-only', '--reporter=list,json'],
     { env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report } },
   );
-  return tallyOf(ok, report, ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected }));
+  return tallyOf(ok, report, ({ stats }) => ({
+    passed: stats.expected + stats.flaky,
+    failed: stats.unexpected,
+  }));
 }
 
 await ensureProductAndBrowser();

@@ -19,6 +19,19 @@ export async function skipTime(page: Page, ms: number): Promise<void> {
   await page.evaluate(by => (window.name = String(Number(window.name) + by)), ms);
 }
 
+/** The app sees no time pass during `action`, however busy the machine is. */
+export async function inOneInstant(page: Page, action: () => Promise<void>): Promise<void> {
+  await skipTime(page, 700);
+  const running = await page.evaluateHandle(() => {
+    const { now } = Date;
+    const instant = now();
+    Date.now = () => instant;
+    return now;
+  });
+  await action();
+  await running.evaluate(now => void Object.assign(Date, { now }));
+}
+
 /** A deliberate tap: patients' screens ignore one that follows another at once. */
 export async function tap(target: Locator): Promise<void> {
   await target.waitFor();
