@@ -36,7 +36,7 @@ groups:
       shows: [Brot]
       lookalikes: [Das schmeckt gut., 'Vorsicht, heiß!', Das Essen ist fertig., Das Baby hat Hunger.]
     - text: Das Salz, bitte.
-      situation: Die Suppe schmeckt fad.
+      situation: Die Suppe schmeckt fade.
       band: 4
       interests: [Kochen]
       drawing: salt
@@ -203,13 +203,15 @@ groups:
       interests: [Gesundheit]
       drawing: manual-wheelchair
       shows: [Rollstuhl]
-    - text: Ich möchte Zähne putzen.
+    - text: Ich möchte mir die Zähne putzen.
+      key: Ich möchte Zähne putzen.
       situation: Sie machen sich im Bad für die Nacht fertig.
       band: 4
       interests: [Gesundheit]
       scene: toothbrush 42 50 80; tooth 78 26 36
       shows: [Zahnbürste, Zahn]
       lookalikes: [Ich möchte mich rasieren., Mein Zahn tut weh., Ich muss zum Arzt.]
+      alternatives: [Ich möchte Zähne putzen.]
     - text: Ich möchte mich rasieren.
       situation: Ihr Bart kratzt.
       band: 3

@@ -366,7 +366,7 @@ groups:
         Elke nach Italien auf. Die Autobahn mieden sie, denn Rudi wollte unbedingt über den Pass. Drei Kurven vor
         der Passhöhe leuchtete plötzlich eine rote Lampe auf: Der Keilriemen war gerissen. Rudi hatte Zündkerzen,
         Öl und zwei Werkzeugkästen eingepackt, aber an einen Riemen hatte er nicht gedacht. Das Handy fand kein
-        Netz. Während er schimpfend unter der Haube stand, holte Elke ein Päckchen aus dem Handschuhfach. Sie
+        Netz. Während er sich schimpfend über den Motor beugte, holte Elke ein Päckchen aus dem Handschuhfach. Sie
         hatte das Ersatzteil auf Rat eines Nachbarn besorgt. Eine halbe Stunde später lief der Motor wieder. Zum
         Dank überließ Rudi ihr zum ersten Mal das Steuer.
       questions:
@@ -697,7 +697,7 @@ groups:
         Geheimnis zuflüsterte und er kein Wort verstand, ließ er sich untersuchen. Zwei Wochen später trug er auf
         beiden Seiten ein Hörgerät. Die ersten Tage waren anstrengend. Das Geschirr klapperte, die Zeitung
         raschelte, und der Kühlschrank brummte. Am liebsten hätte Günter die Geräte zurückgebracht. Dann aber
-        hörte er auf dem Balkon eine Amsel singen, zum ersten Mal seit Jahren. Inzwischen nimmt er sie nur noch
+        hörte er auf dem Balkon eine Amsel singen, zum ersten Mal seit Jahren. Inzwischen nimmt er die Geräte nur noch
         zum Schlafen und Duschen heraus. Das Geheimnis kennt er jetzt auch, doch er verrät es niemandem.
       questions:
         - { prompt: 'Hat der Hausarzt Günter überzeugt?', answer: false }

@@ -41,7 +41,8 @@ groups:
       needs: [Auto, Koffer]
       shows: [Auto, Koffer]
     - family: dach-ladung
-      text: Das Auto bringt eine Tanne nach Hause.
+      text: Auf dem Autodach liegt eine Tanne.
+      key: Das Auto bringt eine Tanne nach Hause.
       level: 4
       band: 4
       interests: [Auto, Reisen]

@@ -33,7 +33,8 @@ groups:
       needs: [Tulpe]
       shows: [Tulpe, Blume]
     - family: tulpen-zahl
-      text: Es sind genau zwei Tulpen.
+      text: Im Beet stehen genau zwei Tulpen.
+      key: Es sind genau zwei Tulpen.
       level: 4
       band: 5
       interests: [Garten]

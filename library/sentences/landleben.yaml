@@ -57,7 +57,8 @@ groups:
       needs: [Traktor, Hahn]
       shows: [Traktor, Hahn, Vogel]
     - family: hahn-platz
-      text: Der Hahn sitzt auf dem Rücken der Kuh.
+      text: Der Hahn steht auf dem Rücken der Kuh.
+      key: Der Hahn sitzt auf dem Rücken der Kuh.
       level: 4
       band: 3
       interests: [Landleben, Tiere]

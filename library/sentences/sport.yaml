@@ -87,7 +87,8 @@ groups:
       scene: man-climbing-medium-skin-tone 50 50 94
       needs: [Mann, klettern]
       shows: [klettern, Mann, Felsen, Seil]
-    - text: Der Mann spielt bei Sonne Golf.
+    - text: Der Mann spielt bei Sonnenschein Golf.
+      key: Der Mann spielt bei Sonne Golf.
       level: 4
       band: 4
       interests: [Sport]

@@ -514,9 +514,9 @@ groups:
       close: [Konfetti]
     - word: Lampion
       article: der
-      split: Lam-pi-on
+      split: Lam-pion
       stress: 1
-      ipa: ˈlampiɔŋ
+      ipa: ˈlampi̯ɔŋ
       band: 1
       interests: [Feste, Garten]
       example: Beim Gartenfest hängt in jedem Baum ein Lampion.

@@ -67,7 +67,7 @@ groups:
       close: [Pullover]
     - word: Pullover
       article: der
-      split: Pull-o-ver
+      split: Pul-lo-ver
       stress: 2
       ipa: pʊˈloːvɐ
       band: 3

@@ -232,7 +232,7 @@ groups:
       ipa: ˈɪnzl̩
       band: 3
       interests: [Reisen, Meer, Natur]
-      example: Die Fähre bringt uns auf die Insel.
+      example: Auf dieser Insel fahren keine Autos.
       drawing: desert-island
       visible: [Palme, Meer, Sand, Wasser, Baum]
       close: [Berg, Vulkan]

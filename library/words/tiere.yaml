@@ -931,9 +931,9 @@ groups:
       close: [Dinosaurier, Nashorn]
     - word: Dinosaurier
       article: der
-      split: Di-no-sau-ri-er
+      split: Di-no-sau-rier
       stress: 3
-      ipa: dinoˈzaʊ̯ʁiɐ
+      ipa: dinoˈzaʊ̯ʁi̯ɐ
       band: 1
       interests: [Tiere, Kultur]
       example: Im Museum steht ein riesiger Dinosaurier.
@@ -1405,9 +1405,9 @@ groups:
       close: [Schnecke, Ameise]
     - word: Skorpion
       article: der
-      split: Skor-pi-on
-      stress: 3
-      ipa: skɔʁpiˈoːn
+      split: Skor-pion
+      stress: 2
+      ipa: skɔʁˈpi̯oːn
       band: 1
       interests: [Tiere, Reisen]
       example: Der Skorpion hat einen giftigen Stachel.
