@@ -729,7 +729,7 @@ groups:
       example: Das Brot ist noch warm.
       drawing: bread
       boss: breadslice
-      alternatives: [Brotscheibe, Weißbrot, Toastbrot]
+      alternatives: [Brotscheibe, Weißbrot, Toastbrot, Toast]
       broader: [Lebensmittel]
       lookalikes: [Brötchen]
       close: [Brezel, Kuchen, Käse]
@@ -756,7 +756,7 @@ groups:
       example: Zum Käse reichen wir ein Baguette.
       drawing: baguette-bread
       boss: bread
-      alternatives: [Stangenbrot, Weißbrot]
+      alternatives: [Stangenbrot, Weißbrot, Brot]
       broader: [Brot]
       close: [Brezel, Croissant]
     - word: Toast
@@ -768,7 +768,7 @@ groups:
       interests: [Kochen, Einkaufen]
       example: Der Toast ist etwas dunkel geworden.
       boss: toast
-      alternatives: [Toastbrot, Toastscheibe]
+      alternatives: [Toastbrot, Toastscheibe, Brot]
       broader: [Brot]
       close: [Brötchen, Croissant]
     - word: Brezel
@@ -840,7 +840,7 @@ groups:
       interests: [Kochen, Feste, Familie]
       example: Am Sonntag gibt es Kaffee und Kuchen.
       drawing: shortcake
-      alternatives: [Kuchenstück, Tortenstück]
+      alternatives: [Kuchenstück, Tortenstück, Torte]
       broader: [Lebensmittel]
       visible: [Erdbeere, Teller, Rosinen]
       lookalikes: [Nachtisch]
@@ -855,7 +855,7 @@ groups:
       example: Zum Geburtstag backe ich eine Torte.
       drawing: birthday-cake
       boss: weddingcake
-      alternatives: [Geburtstagstorte, Hochzeitstorte]
+      alternatives: [Geburtstagstorte, Hochzeitstorte, Kuchen]
       broader: [Kuchen]
       visible: [Kerze, Erdbeere, Blume]
       lookalikes: [Törtchen, Apfelkuchen]
@@ -951,7 +951,7 @@ groups:
       interests: [Kochen, Familie]
       example: Die Kinder wünschen sich Pfannkuchen.
       drawing: pancakes
-      alternatives: [Eierkuchen, Plinsen, Palatschinken]
+      alternatives: [Eierkuchen, Plinsen, Palatschinken, Pancakes]
       broader: [Lebensmittel]
       visible: [Teller, Butter, Honig]
       lookalikes: [Kuchen, Omelett]
@@ -1044,7 +1044,7 @@ groups:
       interests: [Reisen, Familie, Einkaufen]
       example: Bei dem Wetter hole ich mir ein Eis.
       drawing: ice-cream
-      alternatives: [Eisbecher, Eiscreme]
+      alternatives: [Eisbecher, Eiscreme, Speiseeis]
       broader: [Nachtisch]
       visible: [Kirschen, Schale, Glas, Becher]
       lookalikes: [Waffel, Eiswürfel, Süßigkeiten]
@@ -1152,6 +1152,7 @@ groups:
       interests: [Kochen]
       example: Zu den Bratkartoffeln gibt es ein Spiegelei.
       drawing: cooking
+      alternatives: [Ei]
       broader: [Ei]
       visible: [Pfanne]
       lookalikes: [Omelett]
@@ -1269,7 +1270,7 @@ groups:
       interests: [Kochen]
       example: Die Hähnchenkeule ist schön knusprig.
       drawing: poultry-leg
-      alternatives: [Hähnchenschenkel, Keule, Hühnerbein, Hühnerkeule]
+      alternatives: [Hähnchenschenkel, Keule, Hühnerbein, Hühnerkeule, Hähnchen]
       broader: [Fleisch]
       visible: [Knochen]
       lookalikes: [Huhn, Hahn, Schinken]
@@ -1319,7 +1320,7 @@ groups:
       band: 2
       interests: [Kochen, Feste]
       example: Die Frikadellen schmecken auch kalt.
-      alternatives: [Frikadelle, Buletten, Fleischpflanzerl, Fleischküchle, Hackbällchen, Klopse]
+      alternatives: [Frikadelle, Buletten, Fleischpflanzerl, Fleischküchle, Hackbällchen, Klopse, Fleischbällchen]
       broader: [Fleisch]
       visible: [Basilikum, Tomaten]
       close: [Würstchen, Schinken]
@@ -1520,7 +1521,7 @@ groups:
       interests: [Reisen, Kochen]
       example: Für die Zugfahrt mache ich mir ein Sandwich.
       drawing: sandwich
-      alternatives: [belegtes Brot, Butterbrot, Stulle]
+      alternatives: [belegtes Brot, Butterbrot, Stulle, Toast]
       broader: [Lebensmittel]
       visible: [Brot, Toast, Käse, Salat, Tomaten, Schinken]
       close: [Hotdog, Pizza]

@@ -30,7 +30,7 @@ groups:
       interests: [Gesundheit]
       example: Ich nehme die Tablette nach dem Frühstück.
       drawing: pill
-      alternatives: [Kapsel, Pille]
+      alternatives: [Kapsel, Pille, Tabletten, Medikament]
       broader: [Medikament]
       close: [Spritze]
     - word: Medikament

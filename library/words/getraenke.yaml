@@ -30,7 +30,7 @@ groups:
       interests: [Haushalt, Familie, Kochen]
       example: Morgens brauche ich erst einmal einen Kaffee.
       drawing: hot-beverage
-      alternatives: [Kaffeetasse]
+      alternatives: [Kaffeetasse, Tasse Kaffee]
       broader: [Getränk]
       visible: [Tasse, Teller, Geschirr, Becher]
       lookalikes: [Tee, Kakao]
@@ -44,7 +44,7 @@ groups:
       interests: [Gesundheit, Haushalt, Kochen]
       example: Der Tee muss fünf Minuten ziehen.
       drawing: teacup-without-handle
-      alternatives: [Kräutertee]
+      alternatives: [Kräutertee, Tasse Tee]
       broader: [Getränk]
       visible: [Tasse, Glas, Becher, Sieb]
       lookalikes: [Teebeutel, Teekanne]
@@ -69,6 +69,7 @@ groups:
       interests: [Einkaufen, Landleben, Kochen]
       example: Wir haben keine Milch mehr im Kühlschrank.
       drawing: glass-of-milk
+      alternatives: [Glas Milch]
       broader: [Getränk]
       visible: [Glas, Becher]
       close: [Saft, Kaffee, Tee]
@@ -81,7 +82,7 @@ groups:
       interests: [Einkaufen, Familie]
       example: Aus unseren Äpfeln pressen wir Saft.
       drawing: beverage-box
-      alternatives: [Trinkpäckchen, Fruchtsaft]
+      alternatives: [Trinkpäckchen, Fruchtsaft, Orangensaft, Apfelsaft]
       broader: [Getränk]
       visible: [Obst]
       lookalikes: [Limonade]
@@ -120,6 +121,7 @@ groups:
       example: Nach dem Spiel trinken wir ein Bier.
       drawing: beer-mug
       boss: pintofbeer
+      alternatives: [Bierglas, Bierkrug]
       broader: [Getränk]
       visible: [Glas, Bierkrug, Krug]
       close: [Wein, Sekt, Saft]

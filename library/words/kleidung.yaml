@@ -61,7 +61,7 @@ groups:
       interests: [Mode, Sport]
       example: Zum Tennis trägt er ein Polohemd.
       boss: poloshirt
-      alternatives: [Poloshirt]
+      alternatives: [Poloshirt, T-Shirt]
       broader: [Hemd]
       lookalikes: [Trikot]
       close: [Pullover]
@@ -113,7 +113,7 @@ groups:
       band: 2
       interests: [Handarbeit, Mode]
       example: Abends ziehe ich eine Strickjacke über.
-      alternatives: [Strickweste]
+      alternatives: [Strickweste, Jacke]
       broader: [Jacke]
       visible: [Knopf]
       lookalikes: [Weste, Mantel, Strickzeug, Wolle]
@@ -238,7 +238,7 @@ groups:
       band: 2
       interests: [Sport, Mode]
       example: Zur Gymnastik ziehe ich die Jogginghose an.
-      alternatives: [Trainingshose, Sporthose]
+      alternatives: [Trainingshose, Sporthose, Hose]
       broader: [Hose]
       lookalikes: [Leggings]
       close: [Rock]
@@ -385,7 +385,7 @@ groups:
       example: Der linke Schuh drückt ein wenig.
       drawing: mans-shoe
       boss: manshoe
-      alternatives: [Halbschuh, Herrenschuh]
+      alternatives: [Halbschuh, Herrenschuh, Schuhe]
       close: [Hut, Handschuhe]
     - word: Stiefel
       article: der
@@ -422,7 +422,7 @@ groups:
       interests: [Natur, Sport, Reisen]
       example: Ein guter Wanderschuh stützt den Knöchel.
       drawing: hiking-boot
-      alternatives: [Wanderstiefel, Bergschuh, Stiefel, Schuh]
+      alternatives: [Wanderstiefel, Bergschuh, Stiefel, Schuh, Wanderschuhe]
       broader: [Stiefel]
       lookalikes: [Turnschuh]
       close: [Stöckelschuh]
@@ -435,7 +435,7 @@ groups:
       interests: [Sport, Fußball, Mode]
       example: Am Turnschuh ist der Schnürsenkel offen.
       drawing: running-shoe
-      alternatives: [Sportschuh, Laufschuh, Schuh]
+      alternatives: [Sportschuh, Laufschuh, Schuh, Turnschuhe, Sneaker]
       broader: [Schuh]
       close: [Sandale, Stöckelschuh]
     - word: Fußballschuh
@@ -457,7 +457,7 @@ groups:
       interests: [Mode, Feste]
       example: Ihr Stöckelschuh blieb im Pflaster stecken.
       drawing: high-heeled-shoe
-      alternatives: [Pumps, Damenschuh, Schuh]
+      alternatives: [Pumps, Damenschuh, Schuh, Stöckelschuhe]
       broader: [Schuh]
       lookalikes: [Sandale]
       close: [Stiefel]
@@ -471,6 +471,7 @@ groups:
       example: An der Sandale ist ein Riemen gerissen.
       drawing: womans-sandal
       boss: sandal
+      alternatives: [Sandalen]
       broader: [Schuh]
       lookalikes: [Badelatschen, Hausschuh]
     - word: Badelatschen
@@ -483,7 +484,7 @@ groups:
       example: Ein Badelatschen liegt noch am Beckenrand.
       drawing: thong-sandal
       boss: flipflop01b
-      alternatives: [Flipflop, Badeschlappen, Badeschuh]
+      alternatives: [Flipflop, Badeschlappen, Badeschuh, Flipflops, Latschen]
       broader: [Schuh]
       visible: [Blume]
       lookalikes: [Hausschuh]
@@ -497,7 +498,7 @@ groups:
       interests: [Haushalt]
       example: Der Hund hat meinen Hausschuh versteckt.
       boss: slipper01b
-      alternatives: [Pantoffel, Schlappen]
+      alternatives: [Pantoffel, Schlappen, Hausschuhe, Pantoffeln]
       broader: [Schuh]
       close: [Stiefel]
   Kopfbedeckungen:
@@ -666,6 +667,7 @@ groups:
       interests: [Reisen, Meer, Mode]
       example: Beim Autofahren trage ich oft eine Sonnenbrille.
       drawing: sunglasses
+      alternatives: [Brille]
       broader: [Brille]
       visible: [Sonne, Sand, Strand, Meer]
       lookalikes: [Skibrille, Schutzbrille, Sonnenaufgang]

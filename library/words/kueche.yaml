@@ -630,6 +630,7 @@ groups:
       interests: [Haushalt, Kochen, Technik]
       example: Ich wärme das Essen in der Mikrowelle auf.
       boss: microwave
+      alternatives: [Mikrowellenherd]
       lookalikes: [Welle]
       close: [Herd, Toaster]
     - word: Spülmaschine
@@ -640,7 +641,7 @@ groups:
       band: 3
       interests: [Haushalt, Technik]
       example: Wer räumt heute die Spülmaschine aus?
-      alternatives: [Geschirrspüler]
+      alternatives: [Geschirrspüler, Geschirrspülmaschine]
       visible: [Geschirr, Tasse, Teller, Besteck]
       close: [Kühlschrank]
     - word: Kaffeemaschine
@@ -723,7 +724,7 @@ groups:
       interests: [Kochen, Technik]
       example: Die Küchenmaschine knetet den Teig.
       boss: electricmixer
-      alternatives: [Rührmaschine]
+      alternatives: [Rührmaschine, Mixer]
       visible: [Schüssel, Kabel]
       close: [Toaster, Waffeleisen]
   Küchenbedarf:

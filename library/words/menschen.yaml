@@ -139,7 +139,7 @@ groups:
       interests: [Familie]
       example: Oma backt den besten Käsekuchen.
       drawing: old-woman-light-skin-tone
-      alternatives: [Großmutter, Omi]
+      alternatives: [Großmutter, Omi, alte Frau]
       broader: [Frau]
       close: [Opa, Mädchen]
     - word: Opa
@@ -151,7 +151,7 @@ groups:
       interests: [Familie]
       example: Opa erzählt gern von früher.
       drawing: old-man-medium-light-skin-tone
-      alternatives: [Großvater, Opi]
+      alternatives: [Großvater, Opi, alter Mann]
       broader: [Mann]
       visible: [Glatze]
       close: [Junge]

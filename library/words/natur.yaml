@@ -380,7 +380,7 @@ groups:
       interests: [Handwerk, Natur, Landleben]
       example: Für den Winter haben wir genug Holz gehackt.
       drawing: wood
-      alternatives: [Brennholz, Holzstapel, Holzklotz, Baumstamm]
+      alternatives: [Brennholz, Holzstapel, Holzklotz, Baumstamm, Baumstumpf]
       lookalikes: [Bretter]
       close: [Stein, Ziegel]
     - word: Feuer

@@ -324,7 +324,7 @@ groups:
       interests: [Einkaufen, Technik]
       example: Der Geldautomat gibt meine Karte nicht zurück.
       boss: atm
-      alternatives: [Bankautomat, Bankomat]
+      alternatives: [Bankautomat, Bankomat, Automat]
       visible: [Tastatur]
       lookalikes: [Bank, Geld, Spielautomat, Computer]
       close: [Parkuhr]

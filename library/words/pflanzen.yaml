@@ -178,7 +178,7 @@ groups:
       band: 1
       interests: [Garten]
       example: Der Bonsai wird regelmäßig geschnitten.
-      alternatives: [Bonsaibaum, Bäumchen]
+      alternatives: [Bonsaibaum, Bäumchen, Baum]
       broader: [Baum]
       visible: [Schale, Ast, Blatt]
       close: [Kaktus, Palme]

@@ -701,7 +701,7 @@ groups:
       interests: [Garten, Haushalt]
       example: Abends gießen wir die Blumen.
       scene: potted-plant 32 68 58; pouring-liquid 58 26 48
-      alternatives: [wässern]
+      alternatives: [wässern, Blumen gießen]
       visible: [Pflanze, Wasser, Glas, Topf]
       lookalikes: [Gießkanne]
       close: [füttern]
@@ -780,6 +780,7 @@ groups:
       interests: [Kultur, Handarbeit]
       example: Am liebsten malen wir Landschaften.
       scene: framed-picture 42 44 72; paintbrush 72 62 46; artist-palette 22 82 32
+      alternatives: [zeichnen]
       visible: [Bild, Pinsel, Palette]
       lookalikes: [Malkasten, Leinwand]
       close: [schreiben, fotografieren]
@@ -828,6 +829,7 @@ groups:
       interests: [Beruf, Technik]
       example: Mit zwei Fingern kann ich ganz gut tippen.
       scene: keyboard 50 40 86; raised-back-of-hand-medium-light-skin-tone 32 72 40 flip; raised-back-of-hand-medium-light-skin-tone 68 72 40
+      alternatives: [schreiben]
       visible: [Tastatur, Hand]
       lookalikes: [Computer, Laptop, Schreibmaschine]
       close: [telefonieren]
@@ -909,6 +911,7 @@ groups:
       interests: [Technik]
       example: Heute Abend wollen wir fernsehen.
       scene: television 70 40 54; couch-and-lamp 30 72 54; man-medium-light-skin-tone 36 64 24
+      alternatives: [Fernsehen schauen, Fernsehen gucken]
       visible: [Fernseher, Sofa, Mann, Stehlampe]
       close: [lesen]
   Pflegen und ruhen:

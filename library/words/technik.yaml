@@ -129,7 +129,7 @@ groups:
       example: Das Endspiel schauen wir am Fernseher.
       drawing: television
       boss: television
-      alternatives: [Fernsehgerät, Fernsehapparat, Fernsehen, Bildschirm]
+      alternatives: [Fernsehgerät, Fernsehapparat, Fernsehen, Bildschirm, TV]
       visible: [Antenne]
       lookalikes: [fernsehen, Mikrowelle]
       close: [Radio, Kamera]

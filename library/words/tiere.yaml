@@ -61,7 +61,7 @@ groups:
       example: Ein Hase hoppelt über das Feld.
       drawing: rabbit
       boss: jackrabbit
-      alternatives: [Kaninchen]
+      alternatives: [Kaninchen, Karnickel]
       broader: [Tier]
       close: [Katze, Hamster, Eichhörnchen]
     - word: Hamster
@@ -877,7 +877,7 @@ groups:
       interests: [Tiere]
       example: Der Eisbär ist ein guter Schwimmer.
       boss: polarbear
-      alternatives: [Polarbär]
+      alternatives: [Polarbär, Bär]
       broader: [Bär]
       close: [Pinguin, Seehund]
     - word: Faultier

@@ -125,7 +125,7 @@ groups:
       example: Der Bus kommt alle zwanzig Minuten.
       drawing: bus
       boss: bus
-      alternatives: [Omnibus, Reisebus, Linienbus]
+      alternatives: [Omnibus, Reisebus, Linienbus, Autobus]
       broader: [Fahrzeug]
       visible: [Rad, Reifen, Felge, Scheinwerfer, Rücklicht, Außenspiegel, Windschutzscheibe, Scheibenwischer, Tür, Fenster]
       close: [Straßenbahn, Lastwagen]
@@ -566,7 +566,7 @@ groups:
       interests: [Reisen]
       example: Mit der U-Bahn sind es nur drei Stationen.
       drawing: metro
-      alternatives: [Untergrundbahn, Metro]
+      alternatives: [Untergrundbahn, Metro, Bahn]
       broader: [Zug]
       visible: [Schienen, Bahnhof, Scheinwerfer, Tür]
       close: [Bus]
@@ -695,7 +695,7 @@ groups:
       band: 1
       interests: [Meer]
       example: Im Hafen liegt eine weiße Jacht.
-      alternatives: [Yacht, Motorjacht]
+      alternatives: [Yacht, Motorjacht, Schiff, Boot]
       broader: [Schiff, Boot]
       visible: [Himmel]
       lookalikes: [Motorboot, Segelboot]
@@ -710,6 +710,7 @@ groups:
       example: Das Segelboot liegt gut im Wind.
       drawing: sailboat
       boss: sailboat
+      alternatives: [Segelschiff, Boot]
       broader: [Boot, Schiff]
       lookalikes: [Segelschiff]
       close: [Motorboot, Kanu]
@@ -721,7 +722,7 @@ groups:
       band: 1
       interests: [Meer]
       example: Das Segelschiff hat drei Masten.
-      alternatives: [Windjammer, Großsegler]
+      alternatives: [Windjammer, Großsegler, Segelboot, Schiff]
       broader: [Schiff]
       visible: [Himmel]
       lookalikes: [Jacht]
@@ -748,7 +749,7 @@ groups:
       interests: [Sport, Natur]
       example: Mit dem Kanu paddeln wir flussabwärts.
       drawing: canoe
-      alternatives: [Boot, Paddelboot]
+      alternatives: [Boot, Paddelboot, Kajak]
       broader: [Boot]
       visible: [Paddel]
       lookalikes: [Kajak, Gondel, rudern]
@@ -929,7 +930,7 @@ groups:
       example: Wir treffen uns an der Bushaltestelle.
       drawing: bus-stop
       boss: busshelter
-      alternatives: [Haltestelle]
+      alternatives: [Haltestelle, Wartehäuschen]
       visible: [Verkehrsschild, Bus]
       close: [Telefonzelle]
     - word: Straßenlaterne

@@ -466,6 +466,7 @@ groups:
       interests: [Haushalt, Beruf]
       example: Um sechs klingelt der Wecker.
       drawing: alarm-clock
+      alternatives: [Uhr]
       broader: [Uhr]
       lookalikes: [Stoppuhr, Klingel]
       close: [Sanduhr, Radio]
