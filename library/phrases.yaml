@@ -3,7 +3,7 @@ groups:
     - text: Ich habe Durst.
       situation: Sie möchten etwas trinken.
       band: 5
-      scene: man-medium-light-skin-tone 28 72 54; thought-balloon 66 32 64; cup-with-straw 67 28 34
+      scene: man-medium-light-skin-tone 23 76 54; thought-balloon 71 27 64; cup-with-straw 72 23 34
       shows: [Mann, Becher, Getränk]
       lookalikes: ['Ein Glas Milch, bitte.', Das schmeckt gut., 'Einen Kaffee, bitte.', Ich nehme einen Tee., 'Ein Bier, bitte.', Mir ist heiß., Das Baby hat Hunger., Zum Wohl!]
       alternatives: [Ich bin durstig.]
@@ -11,7 +11,7 @@ groups:
       situation: Ihr Magen knurrt.
       band: 5
       interests: [Kochen]
-      scene: woman-medium-skin-tone 28 72 54; thought-balloon 66 32 64; fork-and-knife-with-plate 67 28 36
+      scene: woman-medium-skin-tone 23 76 54; thought-balloon 71 27 64; fork-and-knife-with-plate 72 23 36
       shows: [Frau, Teller, Messer, Gabel, Besteck]
       lookalikes: [Guten Appetit!, 'Noch etwas Brot, bitte.', 'Das Salz, bitte.', Das schmeckt gut., 'Vorsicht, heiß!', Das Essen ist fertig., 'Ein Stück Torte, bitte.', Ich möchte ein Eis., 'Ein Kilo Äpfel, bitte.', 'Zwei Brezeln, bitte.', Das Baby hat Hunger., Die Tomaten sind reif., Die Katze will Futter.]
       alternatives: [Ich bin hungrig.]
@@ -221,7 +221,7 @@ groups:
       situation: Sie sind gestürzt und rufen laut.
       band: 5
       interests: [Gesundheit]
-      scene: woman-raising-hand-medium-light-skin-tone 40 56 78; red-exclamation-mark 86 34 50
+      scene: woman-frowning-medium-light-skin-tone 34 62 70; sos-button 78 26 42
       shows: [Frau]
       vague: true
     - text: Bitte helfen Sie mir.
@@ -464,7 +464,7 @@ groups:
     - text: Mir fehlt das Wort.
       situation: Sie wissen genau, was Sie meinen, können es aber nicht sagen.
       band: 4
-      scene: old-man-medium-light-skin-tone 28 72 54; thought-balloon 66 32 64; red-question-mark 67 28 32
+      scene: old-man-medium-light-skin-tone 23 76 54; thought-balloon 71 27 64; red-question-mark 72 23 32
       shows: [Opa, Mann]
       vague: true
     - text: Das meine ich nicht.
@@ -476,8 +476,8 @@ groups:
     - text: Ja, genau!
       situation: Ihr Gegenüber hat richtig geraten.
       band: 5
-      drawing: ok-hand-medium-light-skin-tone
-      shows: [Hand]
+      scene: man-medium-light-skin-tone 32 58 62; check-mark-button 80 34 38
+      shows: [Mann]
       vague: true
     - text: Ich brauche eine Pause.
       situation: Das Gespräch strengt Sie an.
@@ -609,7 +609,7 @@ groups:
       situation: Ihr Mann ist seit Tagen verreist.
       band: 4
       interests: [Familie]
-      scene: old-woman-light-skin-tone 28 72 54; thought-balloon 66 32 64; old-man-light-skin-tone 67 28 32
+      scene: old-woman-light-skin-tone 23 76 54; thought-balloon 71 27 64; old-man-light-skin-tone 72 23 32
       shows: [Oma, Opa, Frau, Mann]
       vague: true
       alternatives: [Ich vermisse dich.]
@@ -691,7 +691,7 @@ groups:
       situation: Die Kinder suchen Eier im Garten.
       band: 3
       interests: [Feste]
-      scene: rabbit 72 48 56; egg 20 54 20; egg 36 54 20; basket 28 68 48
+      scene: rabbit 74 40 54; egg 20 40 20; egg 36 40 20; basket 28 56 48; egg 46 84 24; egg 66 86 24 turn=20
       shows: [Hase, Ei, Korb]
     - text: Frohes neues Jahr!
       situation: Es ist Mitternacht an Silvester.
@@ -850,7 +850,7 @@ groups:
       situation: Es miaut vor dem leeren Napf.
       band: 4
       interests: [Tiere]
-      scene: cat 28 72 54; thought-balloon 66 32 64; fish 67 28 32
+      scene: cat 23 76 54; thought-balloon 71 27 64; fish 72 23 32
       shows: [Katze, Fisch]
     - text: Die Kühe müssen in den Stall.
       situation: Auf dem Hof ist es Zeit zum Melken.

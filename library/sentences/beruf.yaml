@@ -5,7 +5,7 @@ groups:
       level: 4
       band: 3
       interests: [Beruf, Reisen]
-      scene: man-police-officer-medium-light-skin-tone 28 72 54; thought-balloon 66 32 64; desert-island 67 28 32
+      scene: man-police-officer-medium-light-skin-tone 23 76 54; thought-balloon 71 27 64; desert-island 72 23 32
       needs: [Polizist, Insel]
       shows: [Polizist, Mann, Insel, Palme, Meer]
     - family: wer-denkt-urlaub
@@ -13,7 +13,7 @@ groups:
       level: 4
       band: 3
       interests: [Beruf, Reisen]
-      scene: woman-health-worker-medium-light-skin-tone 28 72 54; thought-balloon 66 32 64; desert-island 67 28 32
+      scene: woman-health-worker-medium-light-skin-tone 23 76 54; thought-balloon 71 27 64; desert-island 72 23 32
       needs: [Ärztin, Insel]
       shows: [Ärztin, Frau, Insel, Palme, Meer]
     - family: wer-denkt-urlaub
@@ -21,7 +21,7 @@ groups:
       level: 4
       band: 3
       interests: [Beruf, Reisen]
-      scene: man-police-officer-medium-light-skin-tone 28 72 54; thought-balloon 66 32 64; hot-beverage 67 28 32
+      scene: man-police-officer-medium-light-skin-tone 23 76 54; thought-balloon 71 27 64; hot-beverage 72 23 32
       needs: [Polizist, Kaffee]
       shows: [Polizist, Mann, Kaffee, Tasse]
     - family: wer-denkt-urlaub
@@ -29,7 +29,7 @@ groups:
       level: 4
       band: 3
       interests: [Beruf, Reisen]
-      scene: woman-health-worker-medium-light-skin-tone 28 72 54; thought-balloon 66 32 64; hot-beverage 67 28 32
+      scene: woman-health-worker-medium-light-skin-tone 23 76 54; thought-balloon 71 27 64; hot-beverage 72 23 32
       needs: [Ärztin, Kaffee]
       shows: [Ärztin, Frau, Kaffee, Tasse]
     - family: wer-spricht

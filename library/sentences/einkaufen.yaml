@@ -98,6 +98,6 @@ groups:
       level: 4
       band: 4
       interests: [Einkaufen]
-      scene: purse 50 34 60; coin 22 80 26; coin 50 80 26; coin 78 80 26
+      scene: purse 32 50 62; coin 82 22 26; coin 82 50 26; coin 82 78 26
       needs: [Geldbeutel, Münze]
       shows: [Geldbeutel, Münze, Geld]

@@ -37,7 +37,7 @@ groups:
       level: 4
       band: 4
       interests: [Familie]
-      scene: old-woman-light-skin-tone 28 72 54; thought-balloon 66 32 64; boy-light-skin-tone 67 28 32
+      scene: old-woman-light-skin-tone 23 76 54; thought-balloon 71 27 64; boy-light-skin-tone 72 23 32
       needs: [Oma, Junge]
       shows: [Oma, Junge, Kind, Frau]
     - family: wer-denkt-an-wen
@@ -45,7 +45,7 @@ groups:
       level: 4
       band: 4
       interests: [Familie]
-      scene: boy-light-skin-tone 28 72 54; thought-balloon 66 32 64; old-woman-light-skin-tone 67 28 32
+      scene: boy-light-skin-tone 23 76 54; thought-balloon 71 27 64; old-woman-light-skin-tone 72 23 32
       needs: [Junge, Oma]
       shows: [Junge, Kind, Oma, Frau]
     - family: wer-denkt-an-wen
@@ -53,7 +53,7 @@ groups:
       level: 4
       band: 4
       interests: [Familie]
-      scene: old-man-light-skin-tone 28 72 54; thought-balloon 66 32 64; baby-light-skin-tone 67 28 32
+      scene: old-man-light-skin-tone 23 76 54; thought-balloon 71 27 64; baby-light-skin-tone 72 23 32
       needs: [Opa, Baby]
       shows: [Opa, Baby, Mann, Kind]
     - family: wer-denkt-an-wen
@@ -61,7 +61,7 @@ groups:
       level: 4
       band: 4
       interests: [Familie]
-      scene: old-woman-light-skin-tone 28 72 54; thought-balloon 66 32 64; old-man-light-skin-tone 67 28 32
+      scene: old-woman-light-skin-tone 23 76 54; thought-balloon 71 27 64; old-man-light-skin-tone 72 23 32
       needs: [Oma, Opa]
       shows: [Oma, Opa, Frau, Mann]
     - family: familie-mitte

@@ -90,7 +90,7 @@ groups:
       level: 4
       band: 4
       interests: [Feste]
-      scene: rabbit 72 48 56; egg 20 54 20; egg 36 54 20; basket 28 68 48
+      scene: rabbit 74 40 54; egg 20 40 20; egg 36 40 20; basket 28 56 48; egg 46 84 24; egg 66 86 24 turn=20
       needs: [Hase, Ei, Korb]
       shows: [Hase, Ei, Korb]
     - text: Auf das Fest wird mit Sekt angestoßen.

@@ -108,7 +108,7 @@ groups:
       level: 4
       band: 4
       interests: [Landleben]
-      scene: woman-farmer-light-skin-tone 32 42 62; egg 64 62 20; egg 84 62 20; egg 74 58 20; basket 74 74 46
+      scene: woman-farmer-light-skin-tone 30 36 62; egg 66 54 20; egg 84 54 20; egg 75 47 20; basket 75 70 46; egg 28 86 22 turn=-20; egg 46 86 22
       needs: [Bäuerin, Ei, Korb]
       shows: [Bäuerin, Frau, Ei, Korb, Hut, Mistgabel]
     - text: Das Pferd bekommt einen Apfel.

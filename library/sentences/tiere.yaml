@@ -61,7 +61,7 @@ groups:
       level: 4
       band: 3
       interests: [Tiere]
-      scene: dog 28 72 54; thought-balloon 66 32 64; bone 67 28 30
+      scene: dog 23 76 54; thought-balloon 71 27 64; bone 72 23 30
       needs: [Hund, Knochen]
       shows: [Hund, Knochen]
     - family: tier-traum
@@ -69,7 +69,7 @@ groups:
       level: 4
       band: 3
       interests: [Tiere]
-      scene: cat 28 72 54; thought-balloon 66 32 64; fish 67 28 32
+      scene: cat 23 76 54; thought-balloon 71 27 64; fish 72 23 32
       needs: [Katze, Fisch]
       shows: [Katze, Fisch]
     - family: tier-traum
@@ -77,7 +77,7 @@ groups:
       level: 4
       band: 3
       interests: [Tiere]
-      scene: dog 28 72 54; thought-balloon 66 32 64; cat 67 28 32
+      scene: dog 23 76 54; thought-balloon 71 27 64; cat 72 23 32
       needs: [Hund, Katze]
       shows: [Hund, Katze]
     - family: tier-traum
@@ -85,7 +85,7 @@ groups:
       level: 4
       band: 3
       interests: [Tiere]
-      scene: cat 28 72 54; thought-balloon 66 32 64; dog 67 28 32
+      scene: cat 23 76 54; thought-balloon 71 27 64; dog 72 23 32
       needs: [Katze, Hund]
       shows: [Katze, Hund]
     - family: elefant-traegt

@@ -796,8 +796,7 @@ groups:
       band: 2
       interests: [Kultur]
       example: Das Lesezeichen steckt im dritten Kapitel.
-      drawing: bookmark
-      visible: [Stern, Schnur]
+      visible: [Schnur]
       close: [Buch, Brille]
     - word: Masken
       article: die

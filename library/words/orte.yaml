@@ -156,8 +156,8 @@ groups:
       band: 5
       interests: [Familie, Beruf]
       example: Die Schule beginnt um acht.
-      drawing: school
-      visible: [Uhr, Dach, Fenster, Tür, Treppe]
+      scene: school 50 36 76; girl-medium-light-skin-tone 16 84 32; backpack 50 85 30; boy-medium-skin-tone 84 84 32
+      visible: [Uhr, Dach, Fenster, Tür, Treppe, Mädchen, Junge, Rucksack]
       lookalikes: [Post, Hotel, Bahnhof, Kirche]
       close: [Krankenhaus, Fabrik]
     - word: Krankenhaus
@@ -181,10 +181,10 @@ groups:
       band: 4
       interests: [Einkaufen]
       example: Ich bringe das Paket zur Post.
-      drawing: post-office
+      scene: post-office 50 36 80; envelope 50 86 40
       alternatives: [Postamt]
-      visible: [Horn, Dach, Fenster, Tür]
-      lookalikes: [Brief, Briefkasten, Paket, Briefumschlag]
+      visible: [Horn, Dach, Fenster, Tür, Briefumschlag]
+      lookalikes: [Brief, Briefkasten, Paket]
       close: [Fabrik]
     - word: Hotel
       article: das
@@ -194,8 +194,8 @@ groups:
       band: 4
       interests: [Reisen]
       example: Unser Hotel liegt direkt am See.
-      drawing: hotel
-      visible: [Fenster, Tür]
+      scene: hotel 50 38 78; luggage 16 82 36; bed 72 78 50
+      visible: [Fenster, Tür, Koffer, Bett]
       close: [Fabrik, Burg]
     - word: Fabrik
       article: die

@@ -700,9 +700,9 @@ groups:
       band: 3
       interests: [Garten, Haushalt]
       example: Abends gießen wir die Blumen.
-      scene: potted-plant 32 68 58; pouring-liquid 58 26 48
+      scene: potted-plant 32 72 56; bucket 76 20 40 turn=-75; droplet 52 28 13; droplet 42 34 13; droplet 51 43 13
       alternatives: [wässern, Blumen gießen]
-      visible: [Pflanze, Wasser, Glas, Topf]
+      visible: [Pflanze, Wasser, Topf, Eimer, Tropfen]
       lookalikes: [Gießkanne]
       close: [füttern]
     - word: füttern
