@@ -146,7 +146,7 @@ groups:
       band: 5
       scene: woman-frowning-light-skin-tone 38 58 72; snowflake 80 22 36
       shows: [Frau, Schneeflocke]
-      lookalikes: [Mir ist heiß., Ich habe Kopfschmerzen., Ich habe Fieber., Mir ist schwindlig., Ich brauche meine Tabletten., Ich muss zum Arzt., Rufen Sie einen Krankenwagen!, 'Wo ist mein Mantel?', Ich bin traurig., Ich bin wütend., Es schneit., Ich stricke einen Schal.]
+      lookalikes: [Ich habe Kopfschmerzen., Ich habe Fieber., Mir ist schwindlig., Ich brauche meine Tabletten., Ich muss zum Arzt., Rufen Sie einen Krankenwagen!, 'Wo ist mein Mantel?', Ich bin traurig., Ich bin wütend., Es schneit., Ich stricke einen Schal.]
       alternatives: [Ich friere.]
     - text: Mir ist heiß.
       situation: Sie schwitzen.
@@ -547,7 +547,7 @@ groups:
       interests: [Einkaufen, Haushalt]
       scene: shopping-cart 34 64 56; woman-walking-medium-skin-tone 66 50 84
       shows: [Einkaufswagen, gehen, Frau]
-      lookalikes: ['Eine Tüte, bitte.', Ich gehe zur Arbeit., 'Gehen wir spazieren?']
+      lookalikes: ['Eine Tüte, bitte.', Ich gehe zur Arbeit., 'Gehen wir spazieren?', 'Zahlen, bitte!', 'Ein Kilo Äpfel, bitte.']
     - text: Ein Kilo Äpfel, bitte.
       situation: Sie sind am Obststand an der Reihe.
       band: 4
@@ -813,7 +813,7 @@ groups:
       interests: [Garten]
       scene: wilted-flower 42 58 76; droplet 80 22 26; droplet 84 52 20
       shows: [Blume, Rose, Tropfen]
-      lookalikes: [Die Rosen blühen.]
+      lookalikes: [Die Rosen blühen., Es regnet.]
     - text: Die Tomaten sind reif.
       situation: Es ist Zeit für die Ernte.
       band: 3

@@ -37,12 +37,18 @@ export function areFamily(a: Item, b: Item): boolean {
 }
 
 /** The words that a phrase or an own item is about. */
-const subjectsOf = derivedInIndex((item, index): Item[] => [
-  ...meaningOf(item, index).senses.flatMap(sense =>
+const subjectsOf = derivedInIndex((item, index): Item[] => {
+  const pictured = meaningOf(item, index).senses.flatMap(sense =>
     sense.type === 'word' ? [] : itemsWithIds(index, sense.relations.visible),
-  ),
-  ...wordsMentionedIn(item, index),
-]);
+  );
+  const mentioned = wordsMentionedIn(item, index);
+  if (isOwn(item)) {
+    return [...pictured, ...mentioned];
+  }
+  // "Einen Kaffee, bitte" is about the coffee and not about its cup.
+  const named = pictured.filter(word => mentioned.includes(word));
+  return named.length > 0 ? named : pictured;
+});
 
 /** No entry lists what every person or animal has: a horse has ears, a cook wears trousers. */
 const BEARERS = new Map([

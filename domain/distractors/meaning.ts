@@ -59,16 +59,17 @@ export function isUndescribed(item: Item, index: ItemIndex): boolean {
 }
 
 function surroundingsOf(item: Item, senses: Item[], index: ItemIndex): Set<Item> {
-  const found = new Set(
-    isOwn(item) || item.type === 'phrase' ? wordsMentionedIn(item, index) : undefined,
-  );
+  const found = new Set(isOwn(item) ? wordsMentionedIn(item, index) : undefined);
+  const ownKinds = withBroader(senses, index);
   const addPartsOf = (thing: Item): void => {
     for (const kind of withBroader([thing], index)) {
       const parts = itemsWithIds(index, [...kind.relations.visible, ...kind.relations.needs]);
       for (const part of parts) {
         // The picture of Obst holds a pear, but the picture of an apple does not.
         const isExample = kind !== thing && withBroader([part], index).has(kind);
-        if (!isExample) {
+        // A cook has a beard and a beard is shown on a man, but that man is the cook himself.
+        const isItself = ownKinds.has(part) && !senses.includes(thing);
+        if (!isExample && !isItself) {
           found.add(part);
         }
       }

@@ -886,7 +886,7 @@ groups:
       drawing: latin-cross
       boss: cross01
       alternatives: [Holzkreuz]
-      lookalikes: [Kirche, Kirchturm, Krankenhaus, Krankenwagen]
+      lookalikes: [Kirchturm, Krankenwagen]
       close: [Glocke, Kerze]
     - word: Buddha
       article: der

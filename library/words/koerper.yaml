@@ -129,7 +129,7 @@ groups:
       drawing: woman-medium-skin-tone-curly-hair
       broader: [Haare]
       visible: [Frau]
-      lookalikes: [Clown]
+      lookalikes: [Clown, Zopf]
       close: [Zopf]
     - word: Zopf
       article: der

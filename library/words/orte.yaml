@@ -171,6 +171,7 @@ groups:
       drawing: hospital
       alternatives: [Klinik, Spital]
       broader: [Haus]
+      visible: [Kreuz]
       lookalikes: [Hotel, Apotheke]
       close: [Post, Fabrik]
     - word: Post

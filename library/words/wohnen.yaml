@@ -455,7 +455,7 @@ groups:
       drawing: mantelpiece-clock
       boss: clock01a
       alternatives: [Tischuhr, Kaminuhr]
-      lookalikes: [Armbanduhr, Parkuhr, Kompass, Tacho, Kirchturm, Schule]
+      lookalikes: [Armbanduhr, Parkuhr, Kompass, Tacho, Kirchturm]
       close: [Kalender, Waage]
     - word: Wecker
       article: der
@@ -923,7 +923,7 @@ groups:
       boss: doubledoors
       alternatives: [Türe, Haustür]
       visible: [Türklinke]
-      lookalikes: [Tor, Fenster, aufschließen, Haus, Schule, Hotel, Krankenhaus, Post, Kirche, Hütte]
+      lookalikes: [Tor, Fenster, aufschließen]
       close: [Treppe, Mauer]
     - word: Fenster
       article: das
@@ -937,7 +937,7 @@ groups:
       boss: dormer
       alternatives: [Dachfenster]
       visible: [Dach]
-      lookalikes: [Bullauge, Haus, Windschutzscheibe, Hochhaus, Schule, Hotel, Krankenhaus, Post, Dorf, Stadt, Kirche, Fabrik]
+      lookalikes: [Bullauge, Windschutzscheibe]
       close: [Treppe, Mauer]
     - word: Dach
       article: das
@@ -947,7 +947,7 @@ groups:
       band: 4
       interests: [Handwerk]
       example: Auf dem Dach liegt Schnee.
-      lookalikes: [Haus, Dachrinne, Schornstein, Hütte, Hundehütte, Scheune, Schuppen, Dorf, Kirche, Schule]
+      lookalikes: [Dachrinne, Schornstein, Hütte, Hundehütte, Scheune, Schuppen, Dorf]
     - word: Wand
       article: die
       split: Wand
@@ -1017,7 +1017,7 @@ groups:
       example: Aus dem Schornstein steigt Rauch.
       boss: chimney
       alternatives: [Kamin, Schlot, Esse]
-      lookalikes: [Kamin, Mauer, Fabrik, Stein]
+      lookalikes: [Kamin, Mauer, Stein]
       close: [Dachrinne, Antenne]
     - word: Dachrinne
       article: die

@@ -85,11 +85,18 @@ test.each([
   ['Maus', 'Computermaus', true],
   ['Salz', 'Zucker', true],
   ['Frosch', 'Kröte', true],
+  ['Koch', 'Bart', true],
+  ['Kirche', 'Tür', true],
+  ['Einen Kaffee, bitte.', 'Ich habe Durst.', true],
   ['Apfel', 'Birne', false],
   ['Tasse', 'Tasche', false],
   ['Hose', 'Dose', false],
   ['Messer', 'Gabel', false],
   ['Hose', 'Rose', false],
+  ['Koch', 'Arzt', false],
+  ['Kirche', 'Burg', false],
+  ['Einen Kaffee, bitte.', 'Ein Bier, bitte.', false],
+  ['Mein Zahn tut weh.', 'Mein Arm tut weh.', false],
 ])('%s and %s: kept apart is %s', (a, b, apart) => {
   const conflict = (x: string, y: string) =>
     conflictBetween(seed.word(x), seed.word(y), 'understanding', seed.index) !== null;
