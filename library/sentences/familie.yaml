@@ -8,6 +8,7 @@ groups:
       scene: man-tipping-hand-medium-light-skin-tone 27 58 54; wrapped-gift 47 48 24; woman-medium-light-skin-tone 80 60 42
       needs: [Mann, Geschenk, Frau]
       shows: [Mann, Geschenk, Frau]
+      lookalikes: [Die Frau bekommt vom Mann einen Blumenstrauß.]
     - family: wer-schenkt
       text: Dem Mann überreicht die Frau ein Geschenk.
       level: 5
@@ -16,6 +17,7 @@ groups:
       scene: woman-tipping-hand-medium-light-skin-tone 27 58 54; wrapped-gift 47 48 24; man-medium-light-skin-tone 80 60 42
       needs: [Frau, Geschenk, Mann]
       shows: [Frau, Geschenk, Mann]
+      lookalikes: [Der Mann wird von der Frau mit Blumen überrascht.]
     - family: wer-schenkt
       text: Die Frau bekommt vom Mann einen Blumenstrauß.
       level: 5

@@ -70,7 +70,7 @@ groups:
       band: 4
       interests: [Fußball, Sport]
       scene: man-running-medium-dark-skin-tone 58 52 80; soccer-ball 22 80 24
-      needs: [Ball, Mann]
+      needs: [Ball, laufen]
       shows: [laufen, Mann, Fußball, Ball]
     - family: ball-koerper
       text: Der Spieler lässt den Ball hinter sich liegen.

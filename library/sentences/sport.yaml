@@ -40,6 +40,7 @@ groups:
       scene: woman-swimming-medium-light-skin-tone 50 50 94
       needs: [Frau, schwimmen]
       shows: [schwimmen, Frau, Wasser]
+      lookalikes: [Dem Schwimmer wird ein Rettungsring zugeworfen.]
     - family: frau-sport
       text: Die Frau rudert über den See.
       level: 4

@@ -232,6 +232,7 @@ groups:
       alternatives: [Drache, Flugdrachen]
       broader: [Spielzeug]
       visible: [Schnur, Schleife]
+      lookalikes: [Dinosaurier]
       close: [Luftballon, Papierflieger]
     - word: Frisbee
       article: das
@@ -336,7 +337,7 @@ groups:
       interests: [Familie, Garten, Spiele]
       example: Am Apfelbaum hängt eine Schaukel.
       boss: swing
-      visible: [Kette]
+      visible: [Kette, Seil]
       close: [Rutsche, Karussell]
     - word: Rutsche
       article: die

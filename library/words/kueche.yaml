@@ -34,7 +34,7 @@ groups:
       boss: mug01
       alternatives: [Kaffeetasse, Becher]
       broader: [Geschirr]
-      lookalikes: [Thermobecher, Becher]
+      lookalikes: [Thermobecher, Becher, Krug]
       close: [Glas, Teller]
     - word: Schüssel
       article: die

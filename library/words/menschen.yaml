@@ -295,7 +295,7 @@ groups:
       drawing: woman-and-man-holding-hands-medium-light-skin-tone
       alternatives: [Ehepaar, Pärchen, Liebespaar]
       visible: [Mann, Frau]
-      lookalikes: [Freund, Freundin, Braut, Bräutigam, Mama, Papa]
+      lookalikes: [Freund, Freundin, Braut, Bräutigam, Mama, Papa, Kirschen, Skier, Würstchen, Stäbchen]
     - word: Braut
       article: die
       split: Braut

@@ -136,7 +136,7 @@ groups:
       drawing: postal-horn
       alternatives: [Posthorn, Jagdhorn, Waldhorn]
       broader: [Instrument]
-      lookalikes: [Post, Geweih]
+      lookalikes: [Post, Geweih, Stier, Ziege, Kuh, Büffel]
       close: [Flöte, Saxofon]
     - word: Saxofon
       article: das

@@ -172,6 +172,7 @@ groups:
       drawing: sunrise-over-mountains
       alternatives: [Sonnenuntergang]
       visible: [Sonne, Berg, Himmel, Felsen]
+      lookalikes: [Wüste]
       close: [Regenbogen, Mond]
     - word: Erde
       article: die

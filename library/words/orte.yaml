@@ -352,7 +352,7 @@ groups:
       example: Das Stadion ist heute ausverkauft.
       drawing: stadium
       alternatives: [Fußballstadion, Arena]
-      visible: [Gras]
+      visible: [Gras, Fahne]
       lookalikes: [Theater]
       close: [Zirkus]
     - word: Zirkus

@@ -240,7 +240,7 @@ groups:
       drawing: flag-in-hole
       alternatives: [Golfplatz, Golfloch]
       visible: [Fahne, Gras, Wiese]
-      lookalikes: [golfen]
+      lookalikes: [golfen, Auto]
       close: [Tennisschläger, Tor (Fußball)]
     - word: Federball
       article: der
@@ -367,6 +367,7 @@ groups:
       example: Wir ziehen den Schlitten den Hang hinauf.
       drawing: sled
       alternatives: [Rodel]
+      visible: [Holz]
       close: [Schlittschuh]
     - word: Schlittschuh
       article: der
@@ -433,7 +434,7 @@ groups:
       boss: exercisebike
       alternatives: [Hometrainer, Ergometer, Trimmrad]
       visible: [Sattel, Rad]
-      lookalikes: [Fahrrad, radeln, Trainer]
+      lookalikes: [Fahrrad, radeln, Trainer, Laufband]
       close: [Laufband]
     - word: Laufband
       article: das
@@ -541,6 +542,7 @@ groups:
       example: Er taucht das Paddel ruhig ins Wasser.
       boss: canoepaddle02
       alternatives: [Ruder]
+      visible: [Holz]
       lookalikes: [rudern, Kochlöffel]
       close: [Angel, Anker]
     - word: Taucherbrille

@@ -984,7 +984,7 @@ groups:
       example: Kannst du mir den Nacken massieren?
       drawing: woman-getting-massage-medium-light-skin-tone
       visible: [Frau]
-      lookalikes: [waschen, schlafen, meditieren, duschen]
+      lookalikes: [waschen, schlafen, meditieren, duschen, frisieren]
       close: [impfen]
     - word: impfen
       class: verb

@@ -90,7 +90,7 @@ groups:
       drawing: telephone
       alternatives: [Festnetztelefon]
       visible: [Hörer]
-      lookalikes: [telefonieren, Telefonzelle, Fernbedienung]
+      lookalikes: [telefonieren, Telefonzelle, Fernbedienung, Tablet]
       close: [Radio, Fernseher]
     - word: Handy
       article: das

@@ -239,7 +239,7 @@ groups:
       boss: canadiangoose
       alternatives: [Wildgans]
       broader: [Vogel]
-      lookalikes: [Schwan]
+      lookalikes: [Schwan, Möwe]
       close: [Huhn, Hahn]
     - word: Truthahn
       article: der
@@ -1251,7 +1251,7 @@ groups:
       drawing: fly
       alternatives: [Stubenfliege]
       broader: [Insekt]
-      lookalikes: [Mücke, Käfer]
+      lookalikes: [Mücke, Käfer, Schleife]
       close: [Ameise, Schmetterling]
     - word: Mücke
       article: die
@@ -1428,7 +1428,7 @@ groups:
       boss: birdnest
       alternatives: [Vogelnest]
       visible: [Ei, Blatt, Ast]
-      lookalikes: [Körbe]
+      lookalikes: [Körbe, Vogelhaus]
       close: [Vogelhaus, Spinnennetz, Feder]
     - word: Feder
       article: die

@@ -751,7 +751,7 @@ groups:
       drawing: canoe
       alternatives: [Boot, Paddelboot, Kajak]
       broader: [Boot]
-      visible: [Paddel]
+      visible: [Paddel, Holz]
       lookalikes: [Kajak, Gondel, rudern]
     - word: Gondel
       article: die
@@ -763,7 +763,7 @@ groups:
       example: In Venedig sind wir mit der Gondel gefahren.
       broader: [Boot]
       visible: [Mann, Paddel, Fluss]
-      lookalikes: [rudern]
+      lookalikes: [rudern, Heißluftballon]
     - word: Anker
       article: der
       split: An-ker
@@ -883,7 +883,7 @@ groups:
       example: Hinter der Absperrung wird gebaut.
       drawing: construction
       alternatives: [Sperre, Straßensperre, Baustelle]
-      lookalikes: [Zaun]
+      lookalikes: [Zaun, Verkehrsschild]
       close: [Ampel]
     - word: Parkplatz
       article: der

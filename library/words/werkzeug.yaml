@@ -164,6 +164,7 @@ groups:
       example: Halt bitte die Leiter fest.
       drawing: ladder
       boss: ladder
+      visible: [Holz]
       lookalikes: [klettern, Schienen]
       close: [Hocker]
     - word: Amboss
@@ -296,6 +297,7 @@ groups:
       drawing: hook
       boss: coathook
       alternatives: [Kleiderhaken, Garderobenhaken]
+      lookalikes: [Handtuchhalter]
       close: [Kette]
     - word: Winkel
       article: der

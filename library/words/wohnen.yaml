@@ -12,6 +12,7 @@ groups:
       drawing: chair
       boss: chair
       broader: [Möbel]
+      visible: [Holz]
       lookalikes: [sitzen]
       close: [Tisch, Sofa, Bett]
     - word: Sessel
@@ -53,6 +54,7 @@ groups:
       boss: stool01
       alternatives: [Schemel]
       broader: [Möbel]
+      visible: [Holz]
       lookalikes: [Stuhl, Tisch, sitzen]
       close: [Bank]
     - word: Bank
@@ -66,7 +68,8 @@ groups:
       boss: bench01
       alternatives: [Sitzbank, Holzbank]
       broader: [Möbel]
-      lookalikes: [Tisch, sitzen, Hollywoodschaukel]
+      visible: [Holz]
+      lookalikes: [Tisch, sitzen, Hollywoodschaukel, Tresor]
       close: [Stuhl, Sofa]
     - word: Schaukelstuhl
       article: der
@@ -78,6 +81,7 @@ groups:
       example: Der Schaukelstuhl knarrt bei jeder Bewegung.
       boss: rockingchair
       broader: [Stuhl, Möbel]
+      visible: [Holz]
       lookalikes: [Sessel, Schaukel, sitzen]
       close: [Sofa, Hocker]
     - word: Bett
@@ -129,6 +133,7 @@ groups:
       scene: table 50 42 96
       boss: table01
       broader: [Möbel]
+      visible: [Holz]
       close: [Regal, Kommode]
     - word: Nachttisch
       article: der
@@ -141,7 +146,7 @@ groups:
       boss: nightstand
       alternatives: [Nachtschrank, Nachtschränkchen, Nachtkästchen]
       broader: [Möbel]
-      visible: [Schublade]
+      visible: [Schublade, Holz]
       lookalikes: [Tisch, Kommode, Schrank, Nachtisch, Regal]
       close: [Bett, Hocker]
     - word: Schrank
@@ -166,7 +171,7 @@ groups:
       example: Die Fotoalben liegen in der Kommode.
       boss: dresser02
       broader: [Möbel]
-      visible: [Schublade]
+      visible: [Schublade, Holz]
       lookalikes: [Aktenschrank]
       close: [Regal, Truhe]
     - word: Regal
@@ -205,7 +210,7 @@ groups:
       drawing: treasure-chest
       alternatives: [Kiste, Schatztruhe, Schatzkiste, Holztruhe]
       broader: [Möbel]
-      visible: [Münze, Geld, Perlen, Diamant]
+      visible: [Münze, Geld, Perlen, Diamant, Holz]
       lookalikes: [Koffer, Gepäck, Gefriertruhe]
       close: [Fass]
     - word: Garderobenständer
@@ -908,6 +913,7 @@ groups:
       example: Der Wein reift im Fass.
       boss: barrel01
       alternatives: [Holzfass, Weinfass, Bierfass, Tonne]
+      visible: [Holz]
       lookalikes: [Mülltonne]
       close: [Eimer, Flasche]
   Haus:

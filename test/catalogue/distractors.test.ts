@@ -87,6 +87,8 @@ test.each([
   ['Frosch', 'Kröte', true],
   ['Koch', 'Bart', true],
   ['Kirche', 'Tür', true],
+  ['Holz', 'Stuhl', true],
+  ['Horn', 'Ziege', true],
   ['Einen Kaffee, bitte.', 'Ich habe Durst.', true],
   ['Apfel', 'Birne', false],
   ['Tasse', 'Tasche', false],
