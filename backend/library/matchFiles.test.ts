@@ -42,6 +42,13 @@ test('a bare recording comes before one with the article', () => {
   ]);
 });
 
+test('a noun in lower case may be another word, so it comes last', () => {
+  expect(matchFiles(entries, ['apfel.mp3', 'der Apfel.mp3']).map(({ file }) => file)).toEqual([
+    'der Apfel.mp3',
+    'apfel.mp3',
+  ]);
+});
+
 test('among BOSS photos, "hose" is not taken for a Hose', () => {
   const boss = [...'abcdefghijkl'].map(letter => `boss/thing${letter}.jpg`);
   expect(keysFor(...boss, 'boss/hose.jpg')).not.toContain('Hose');

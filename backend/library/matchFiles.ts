@@ -15,6 +15,8 @@ const COMMONS_NAME = /^de[-_](.+?)\d?$/i;
 const RUNNING_NUMBER = /^\d+_/;
 /** How many more BOSS names than German ones make a folder a copy of that collection. */
 const BOSS_FOLDER_LEAD = 10;
+/** What makes a file a worse match. In lower case, "orange" may be the colour and not the fruit. */
+const RANK = { withArticle: 1, lowerCaseNoun: 2, boss: 3 };
 
 export interface FileMatch {
   /** Relative to the imported folder. */
@@ -77,7 +79,9 @@ function germanMatcher(entries: readonly LibraryEntry[]): Matcher {
     if (!field || !item) {
       return null;
     }
-    return { file, item, field, rank: bare ? 0 : 1, hasArticle: field === 'audioKey' && !bare };
+    const bareRank = item.wordClass === 'noun' && /^\p{Ll}/u.test(name) ? RANK.lowerCaseNoun : 0;
+    const rank = bare ? bareRank : RANK.withArticle;
+    return { file, item, field, rank, hasArticle: field === 'audioKey' && !bare };
   };
 }
 
@@ -86,7 +90,7 @@ function bossMatcher(entries: readonly LibraryEntry[]): Matcher {
   return file => {
     const [entry] = byName.get(foldText(path.parse(file).name.replace(RUNNING_NUMBER, ''))) ?? [];
     return entry && fieldFor(file) === 'photoKey'
-      ? { file, item: entry.item, field: 'photoKey', rank: 2, hasArticle: false }
+      ? { file, item: entry.item, field: 'photoKey', rank: RANK.boss, hasArticle: false }
       : null;
   };
 }
