@@ -43,6 +43,9 @@ async function postgresDialect(connectionString: string, log: Log): Promise<Dial
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({ connectionString, application_name: POSTGRES_CLIENT_NAME, min: 1 });
   pool.on('error', error => log.error('An idle database connection failed', error));
+  // The pool does not listen to a connection that is lent out, and an unheard error would end the
+  // process. The borrower's next query fails, and is logged.
+  pool.on('connect', client => client.on('error', () => undefined));
   return new PostgresDialect({ pool });
 }
 

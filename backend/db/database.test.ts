@@ -1,0 +1,20 @@
+import { sql } from 'kysely';
+import { serverPerTest } from '../testing/serverPerTest';
+import { POSTGRES_URL } from '../testing/storage';
+
+const onPostgres = POSTGRES_URL ? describe : describe.skip;
+
+onPostgres('PostgreSQL', () => {
+  const server = serverPerTest();
+
+  test('a connection that is cut in mid-transaction fails that transaction alone', async () => {
+    const { db } = server().services;
+    const cut = db.transaction().execute(async trx => {
+      const { rows } = await sql<{ pid: number }>`select pg_backend_pid() as pid`.execute(trx);
+      await sql`select pg_terminate_backend(${rows[0].pid}, 60000)`.execute(db);
+      await sql`select 1`.execute(trx);
+    });
+    await expect(cut).rejects.toThrow();
+    expect((await server().anonymous.ok('GET', '/health')).status).toBe('ok');
+  });
+});
