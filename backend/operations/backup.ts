@@ -4,9 +4,11 @@ import { join } from 'node:path';
 import { SetupError, type Config } from '../config';
 import type { Log } from '../log';
 import { mediaPath } from '../media/store';
-import { carryOutDeletions } from '../privacy/deletion';
+import { carryOutDeletions, noteGoneTokens } from '../privacy/deletion';
+import { listMarks } from '../privacy/deletionMarks';
 import { openServices } from '../services';
 import { databaseCopy } from './databaseCopy';
+import { filesIn } from './filesIn';
 
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
 
@@ -19,15 +21,11 @@ function keptFolders(config: Config): [name: string, live: string][] {
   ];
 }
 
-async function namesIn(folder: string): Promise<string[]> {
-  return existsSync(folder) ? readdir(folder) : [];
-}
-
 /** These files never change, so one that is there already is left alone. */
 async function copyMissing(from: string, to: string): Promise<void> {
   await mkdir(to, PRIVATE_FOLDER);
-  const present = new Set(await namesIn(to));
-  for (const name of (await namesIn(from)).filter(other => !present.has(other))) {
+  const present = new Set(await filesIn(to));
+  for (const name of (await filesIn(from)).filter(other => !present.has(other))) {
     await copyFile(join(from, name), join(to, name)).catch(error => {
       // The running server has deleted it in the meantime.
       if (error.code !== 'ENOENT') {
@@ -40,7 +38,7 @@ async function copyMissing(from: string, to: string): Promise<void> {
 /** Safe while the server runs. */
 export async function backUp(config: Config, folder: string, log: Log): Promise<void> {
   const database = databaseCopy(config, log);
-  if ((await namesIn(folder)).length > 0) {
+  if (existsSync(folder) && (await readdir(folder)).length > 0) {
     throw new SetupError(`${folder} is not empty. Name a new folder for each backup.`);
   }
   if ((await database.state()) === 'empty') {
@@ -85,10 +83,14 @@ export async function restore(
   const services = await openServices(config, { log });
   try {
     await carryOutDeletions(services);
+    // Also of patients who were added after the backup, and whom the database no longer knows.
+    for (const mark of await listMarks(config)) {
+      await noteGoneTokens(services.db, config, mark);
+    }
     // A file that the restored database does not know would escape every later deletion.
     const uploads = await services.db.selectFrom('uploads').select('key').execute();
     const known = new Set(uploads.map(({ key }) => key));
-    for (const key of (await namesIn(mediaPath(config, 'uploads'))).filter(k => !known.has(k))) {
+    for (const key of (await filesIn(mediaPath(config, 'uploads'))).filter(k => !known.has(k))) {
       await rm(mediaPath(config, 'uploads', key));
     }
   } finally {

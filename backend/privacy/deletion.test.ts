@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DAY_MS } from '../clock';
@@ -86,7 +86,10 @@ test('a restore brings back the data, but not a patient deleted since', async ()
   const other = await setScene(server(), scene.therapist, 'Minka');
   const { config, log } = server().services;
   const folder = await mkdtemp(join(tmpdir(), 'sprachweg-backup-'));
+  await mkdir(join(config.deletionsDir, 'lost+found'));
   await backUp(config, folder, log);
+  const newcomer = await server().pairPatient(scene.therapist);
+  await scene.therapist.ok('DELETE', `/patients/${newcomer.patient.id}`);
   await scene.therapist.ok('DELETE', `/patients/${scene.patient.id}`);
   await scene.therapist.ok('PATCH', `/patients/${other.patient.id}`, { pseudonym: 'Später' });
   await server().stop();
@@ -98,6 +101,7 @@ test('a restore brings back the data, but not a patient deleted since', async ()
   ]);
   expect((await other.device.call('GET', `/media/${other.item.photoKey}`)).status).toBe(200);
   await expectGone(scene);
+  expect((await newcomer.device.call('GET', '/sets?since=')).status).toBe(410);
 });
 
 test('codes and tokens are stored as hashes, and logs hold none of them', async () => {

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { DELETION_DEADLINE_DAYS } from '../../domain/limits';
 import { DAY_MS, timestamp } from '../clock';
+import type { Config } from '../config';
 import { inChunks, lockingRows, type Db } from '../db/database';
 import { markChanged } from '../db/markChanged';
 import { scrubDeletedRows } from '../db/scrub';
 import { eraseRemovedFiles, removePatientMaterial } from '../media/removal';
 import type { Services } from '../services';
-import { listMarks, markName, writeMark } from './deletionMarks';
+import { listMarks, markName, readMark, writeMark } from './deletionMarks';
 
 /** Two days early, so that a weekend's outage still keeps the deadline. */
 export const REQUEST_WAIT_MS = (DELETION_DEADLINE_DAYS - 2) * DAY_MS;
@@ -25,6 +26,17 @@ async function lockTokens(db: Db, userId: string | null): Promise<string[]> {
   return tokens.map(({ hash }) => hash);
 }
 
+/** From then on the mark's tokens get 410, which makes their devices wipe the patient's data. */
+export async function noteGoneTokens(db: Db, config: Config, mark: string): Promise<void> {
+  for (const chunk of inChunks(await readMark(config, mark))) {
+    await db
+      .insertInto('goneTokens')
+      .values(chunk.map(hash => ({ hash })))
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
+}
+
 /** The step that counts: from its end on, no call shows anything of the patient. */
 export function removePatientRows(services: Services, patientId: string): Promise<void> {
   const now = timestamp(services.clock);
@@ -38,18 +50,8 @@ export function removePatientRows(services: Services, patientId: string): Promis
     if (!patient) {
       return;
     }
-    const hashes = await writeMark(
-      services.config,
-      patientId,
-      await lockTokens(db, patient.userId),
-    );
-    for (const chunk of inChunks(hashes)) {
-      await db
-        .insertInto('goneTokens')
-        .values(chunk.map(hash => ({ hash })))
-        .onConflict(conflict => conflict.doNothing())
-        .execute();
-    }
+    await writeMark(services.config, patientId, await lockTokens(db, patient.userId));
+    await noteGoneTokens(db, services.config, markName(patientId));
     const begun = { status: 'pending', startedAt: now } as const;
     await db
       .insertInto('deletionRequests')

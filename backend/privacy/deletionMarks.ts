@@ -1,7 +1,8 @@
-import { open, readdir, readFile } from 'node:fs/promises';
+import { open, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { hashSecret } from '../auth/secrets';
 import type { Config } from '../config';
+import { filesIn } from '../operations/filesIn';
 
 // A mark is a file named by the hash of a deleted patient's id, with the hashes of their tokens.
 // It lies outside the database, so that it outlives the restore of an older one.
@@ -11,22 +12,25 @@ export function markName(patientId: string): string {
 }
 
 export async function listMarks({ deletionsDir }: Config): Promise<Set<string>> {
-  return new Set(await readdir(deletionsDir));
+  return new Set(await filesIn(deletionsDir));
 }
 
-/** Answers all token hashes of the mark, those of an earlier deletion included. */
+/** The token hashes of a mark. */
+export async function readMark({ deletionsDir }: Config, name: string): Promise<string[]> {
+  return (await readFile(join(deletionsDir, name), 'utf8')).split('\n').filter(Boolean);
+}
+
+/** Keeps the token hashes of an earlier deletion of the same patient. */
 export async function writeMark(
   { deletionsDir }: Config,
   patientId: string,
   tokenHashes: string[],
-): Promise<string[]> {
-  const path = join(deletionsDir, markName(patientId));
-  const file = await open(path, 'a', 0o600);
+): Promise<void> {
+  const file = await open(join(deletionsDir, markName(patientId)), 'a', 0o600);
   try {
     await file.appendFile(`\n${tokenHashes.join('\n')}`);
     await file.sync();
   } finally {
     await file.close();
   }
-  return (await readFile(path, 'utf8')).split('\n').filter(Boolean);
 }
