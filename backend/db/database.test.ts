@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { serverPerTest } from '../testing/serverPerTest';
 import { POSTGRES_URL } from '../testing/storage';
+import { openDatabase } from './database';
 
 const onPostgres = POSTGRES_URL ? describe : describe.skip;
 
@@ -16,5 +17,14 @@ onPostgres('PostgreSQL', () => {
     });
     await expect(cut).rejects.toThrow();
     expect((await server().anonymous.ok('GET', '/health')).status).toBe('ok');
+  });
+
+  test('a database that does not exist is named with its setting', async () => {
+    const { config, log } = server().services;
+    const url = new URL(config.databaseUrl!);
+    url.pathname += '_missing';
+    await expect(openDatabase({ ...config, databaseUrl: url.href }, log)).rejects.toThrow(
+      /DATABASE_URL.*_missing/,
+    );
   });
 });

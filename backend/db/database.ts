@@ -8,7 +8,7 @@ import {
   type Dialect,
   type SelectQueryBuilder,
 } from 'kysely';
-import type { Config } from '../config';
+import { SetupError, type Config } from '../config';
 import type { Log } from '../log';
 import type { Tables } from './tables';
 
@@ -46,6 +46,9 @@ async function postgresDialect(connectionString: string, log: Log): Promise<Dial
   // The pool does not listen to a connection that is lent out, and an unheard error would end the
   // process. The borrower's next query fails, and is logged.
   pool.on('connect', client => client.on('error', () => undefined));
+  await pool.query('select 1').catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new SetupError(`The database in DATABASE_URL cannot be opened: ${message || code}`);
+  });
   return new PostgresDialect({ pool });
 }
 

@@ -12,6 +12,13 @@ test('production refuses to start without mail and TLS', async () => {
   await storage.remove();
 });
 
+test('production names a certificate that it cannot use', async () => {
+  const storage = await createStorage();
+  const env = { PUBLIC_URL, TLS_CERT_FILE: __filename, TLS_KEY_FILE: __filename };
+  await expect(new TestServer(storage, env).start()).rejects.toThrow(/PEM certificate/);
+  await storage.remove();
+});
+
 test('production sends HSTS and a strict policy, and takes no demo code', async () => {
   // The test server's own mailer stands in, so this address is never called.
   const server = await startTestServer(
