@@ -14,7 +14,7 @@ import { hashSecret, newInviteCode } from './secrets';
 import { issueTokens } from './tokens';
 
 /** How long the same device may repeat a redeem whose answer was lost. */
-export const REDEEM_REPEAT_MS = 10 * MINUTE_MS;
+const REDEEM_REPEAT_MS = 10 * MINUTE_MS;
 
 type Redemption = InferType<typeof redeemSchema>;
 

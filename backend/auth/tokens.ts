@@ -7,7 +7,7 @@ import { hashSecret, newToken } from './secrets';
 
 export const ACCESS_TOKEN_MS = HOUR_MS;
 /** Counted from the last refresh. A patient's device may lie in a drawer for months. */
-export const REFRESH_TOKEN_MS: Record<Role, number> = {
+const REFRESH_TOKEN_MS: Record<Role, number> = {
   therapist: 30 * DAY_MS,
   patient: 400 * DAY_MS,
 };

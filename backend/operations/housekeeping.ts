@@ -27,7 +27,7 @@ async function forgetLapsedSecrets({ db, clock }: Services): Promise<void> {
 }
 
 /** Each chore is safe to repeat, and to run on several instances at once. */
-export async function keepHouse(services: Services): Promise<void> {
+async function keepHouse(services: Services): Promise<void> {
   for (const chore of [carryOutDeletions, expireUploads, forgetLapsedSecrets]) {
     await chore(services).catch(error => services.log.error('Housekeeping failed', error));
   }

@@ -10,7 +10,7 @@ import type { Services } from '../services';
 import { listMarks, markName, readMark, writeMark } from './deletionMarks';
 
 /** Two days early, so that a weekend's outage still keeps the deadline. */
-export const REQUEST_WAIT_MS = (DELETION_DEADLINE_DAYS - 2) * DAY_MS;
+const REQUEST_WAIT_MS = (DELETION_DEADLINE_DAYS - 2) * DAY_MS;
 
 async function lockTokens(db: Db, userId: string | null): Promise<string[]> {
   if (userId === null) {

@@ -3,7 +3,7 @@ import type { Db } from '../db/database';
 import type { PracticeSetRow } from '../db/tables';
 import { notFound } from '../http/refusal';
 
-export function toPracticeSet({ createdAt: _createdAt, ...row }: PracticeSetRow): PracticeSet {
+function toPracticeSet({ createdAt: _createdAt, ...row }: PracticeSetRow): PracticeSet {
   return {
     ...row,
     itemIds: JSON.parse(row.itemIds),

@@ -9,7 +9,7 @@ export interface Playback {
   stop: StopPlayback;
 }
 
-export const START_DEADLINE_MS = 8000;
+const START_DEADLINE_MS = 8000;
 
 /** Players fall silent without a word, as when headphones are unplugged. Nobody waits for ever. */
 export const soundDeadlineMs = (durationMs: number, rate: number): number =>
