@@ -10,6 +10,7 @@ services:
     environment:
       PUBLIC_URL: https://${DOMAIN:?}
       SMTP_URL: ${SMTP_URL:?}
+      MAIL_FROM: ${MAIL_FROM:-}
       DATABASE_URL: postgres://sprachweg:${DB_PASSWORD:?}@database/sprachweg
       # Only the proxy can reach this service, from a private address.
       TRUSTED_PROXIES: uniquelocal
