@@ -11,7 +11,7 @@ import { RefusalError } from '../http/refusal';
 import type { Services } from '../services';
 import { refundQuotas, spendQuotas, type Quota } from './rateLimit';
 import { hashSecret, newInviteCode } from './secrets';
-import { issueTokens } from './tokens';
+import { issueTokens, lockUser } from './tokens';
 
 /** How long the same device may repeat a redeem whose answer was lost. */
 const REDEEM_REPEAT_MS = 10 * MINUTE_MS;
@@ -126,6 +126,7 @@ export async function redeemInvite(
 /** Ends a device's tokens, and its right to repeat the redeem. False if there is no such device. */
 export async function signOutDevice(db: Db, userId: string, deviceId: string): Promise<boolean> {
   return db.transaction().execute(async trx => {
+    await lockUser(trx, userId);
     const device = await trx
       .deleteFrom('devices')
       .where('id', '=', deviceId)

@@ -18,6 +18,11 @@ interface Holder {
   role: Role;
 }
 
+/** Makes this user's refreshes wait until the transaction ends. */
+export async function lockUser(db: Db, userId: string): Promise<void> {
+  await lockingRows(db, db.selectFrom('users').select('id').where('id', '=', userId)).execute();
+}
+
 export async function issueTokens(
   { clock, serverId }: Services,
   db: Db,

@@ -7,6 +7,7 @@ import type { FastifyRequest } from 'fastify';
 import { LIMITS } from '../../domain/limits';
 import { timestamp } from '../clock';
 import type { Db } from '../db/database';
+import { lockTherapist } from '../db/markChanged';
 import { invalidInput, notFound, RefusalError } from '../http/refusal';
 import { requireOwnPatient } from '../patients/records';
 import type { Services } from '../services';
@@ -58,6 +59,8 @@ async function keep(services: Services, owner: Owner, upload: Upload, file: stri
   const { config, clock } = services;
   const { key } = upload;
   await services.db.transaction().execute(async db => {
+    // Before the patient, as in every other change, or two of them could wait for each other.
+    await lockTherapist(db, owner.therapistId);
     await requireOwner(db, owner);
     await db
       .insertInto('uploads')

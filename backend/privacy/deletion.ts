@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DELETION_DEADLINE_DAYS } from '../../domain/limits';
+import { lockUser } from '../auth/tokens';
 import { DAY_MS, timestamp } from '../clock';
 import type { Config } from '../config';
 import { inChunks, lockingRows, type Db } from '../db/database';
@@ -16,7 +17,7 @@ async function lockTokens(db: Db, userId: string | null): Promise<string[]> {
   if (userId === null) {
     return [];
   }
-  await lockingRows(db, db.selectFrom('users').select('id').where('id', '=', userId)).execute();
+  await lockUser(db, userId);
   const tokens = await db
     .selectFrom('tokens')
     .innerJoin('devices', 'devices.id', 'tokens.deviceId')
