@@ -111,6 +111,29 @@ test('the keyboard gives nothing away, has umlauts, and does not cover the input
   await expect(button(page, 'Richtig!')).toBeAttached();
 });
 
+test('a typed sentence stays whole in view, and Enter checks it', async ({
+  therapist,
+  openAsPatient,
+}) => {
+  const patient = await therapist.addPatient({ severity: 'mild' });
+  const sentence = 'Der Laptop steht auf dem Tisch, unter dem der Drucker steht.';
+  await therapist.assign(patient, [sentence], { area: 'writing' });
+  const page = await openAsPatient(patient, '/', { viewport: SIZES.phone });
+  await tap(button(page, /Üben starten/));
+  await listen(page);
+  const input = page.getByRole('textbox');
+  await input.fill(sentence);
+  expect(
+    await input.evaluate(field => [
+      field.scrollWidth - field.clientWidth,
+      field.scrollHeight - field.clientHeight,
+    ]),
+  ).toEqual([0, 0]);
+  await skipTime(page, 700);
+  await input.press('Enter');
+  await expect(button(page, 'Richtig!')).toBeVisible();
+});
+
 test('blocked sound shows a large play button; a missing one skips the trial unscored', async ({
   server,
   therapist,

@@ -165,6 +165,38 @@ test('writing keeps the right letters, then shows the word; the mistake can be r
   await expect(button(page, 'Buchstabe S')).toBeVisible();
 });
 
+test('a long text is read to its end by taps alone', async ({ therapist, openAsPatient }) => {
+  const patient = await therapist.addPatient({ severity: 'mild' });
+  const text = (await therapist.library()).find(
+    ({ type, level }) => type === 'text' && level === 5,
+  )!;
+  await therapist.assign(patient, [text], { area: 'reading' });
+  const page = await openAsPatient(patient, '/', {
+    viewport: SIZES.phone,
+    reducedMotion: 'reduce',
+  });
+  await tap(button(page, /Üben starten/));
+  const [up, down] = [button(page, 'Im Text nach oben'), button(page, 'Im Text nach unten')];
+  const hiddenHeight = () =>
+    page
+      .getByText(text.text)
+      .evaluate(
+        words =>
+          words.getBoundingClientRect().bottom -
+          words.closest('[tabindex]')!.getBoundingClientRect().bottom,
+      );
+  await expect(up).toBeDisabled();
+  expect(await hiddenHeight()).toBeGreaterThan(0);
+  await expect(async () => {
+    await skipTime(page, 700);
+    await down.click({ force: true });
+    expect(await down.isDisabled()).toBe(true);
+  }).toPass({ intervals: [150] });
+  expect(await hiddenHeight()).toBeLessThanOrEqual(0);
+  await tap(up);
+  await expect(down).toBeEnabled();
+});
+
 test('a killed app goes on in mid-item, and a long pause abandons the session', async ({
   server,
   therapist,

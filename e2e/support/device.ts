@@ -29,7 +29,9 @@ export async function inOneInstant(page: Page, action: () => Promise<void>): Pro
     return now;
   });
   await action();
-  await running.evaluate(now => void Object.assign(Date, { now }));
+  await running.evaluate(now => {
+    Date.now = now;
+  });
 }
 
 /** A deliberate tap: patients' screens ignore one that follows another at once. */

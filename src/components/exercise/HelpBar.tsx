@@ -16,6 +16,7 @@ const ICONS: Record<Help, IconName> = {
 
 interface HelpBarProps {
   helps: readonly Help[];
+  places: number;
   /** With apraxia, the mouth is the help to reach for. */
   leadsWithMouth: boolean;
   onHelp: (help: Help) => void;
@@ -25,6 +26,7 @@ interface HelpBarProps {
 /** Each help keeps its place, whichever of the others apply. */
 export const HelpBar = memo(function HelpBarContent({
   helps,
+  places,
   leadsWithMouth,
   onHelp,
   style,
@@ -32,7 +34,7 @@ export const HelpBar = memo(function HelpBarContent({
   const { t } = useTranslation();
   return (
     <View role="group" aria-label={t('exercise.helps')} style={[styles.bar, style]}>
-      {HELPS.map(help => {
+      {HELPS.slice(0, places).map(help => {
         const leads = leadsWithMouth && help === 'video';
         const ink = leads ? palette.card : palette.brand;
         return helps.includes(help) ? (

@@ -43,7 +43,9 @@ export function LetterSlots({ words, label }: LetterSlotsProps): ReactElement {
   const { width, wide } = usePageSize();
   const room = (wide ? Math.min(width, WIDEST_STAGE) * 0.55 : width) - 2 * space.l;
   const letters =
-    words.length === 1 ? words.flat().length : Math.max(11, ...words.map(word => word.length));
+    words.length === 1
+      ? words.flat().length
+      : Math.max(wide ? 15 : 11, ...words.map(word => word.length));
   const slotWidth = Math.max(NARROWEST_SLOT, Math.min(WIDEST_SLOT, room / letters - SLOT_GAP));
   return (
     <View accessible role="img" aria-label={label} style={[styles.line, styles.words]}>

@@ -12,6 +12,9 @@ import { useLiveTrial } from './liveTrial';
 import { stageStyles } from './stageStyles';
 import type { TaskProps } from './taskProps';
 
+/** What the picture above the mouth needs; a phone's browser leaves less. */
+const STACKED_HEIGHT = 760;
+
 interface SpeakingTaskProps extends TaskProps {
   mouth: ReactElement | null;
 }
@@ -35,18 +38,18 @@ function RevealedModel(): ReactElement | null {
 export function SpeakingTask({ mouth, trial, audio }: SpeakingTaskProps): ReactElement {
   const { width, height } = usePageSize();
   const { item, support } = trial;
-  const sideBySide = width > height * 0.7;
+  const sideBySide = width > height * 0.7 || height < STACKED_HEIGHT;
   return (
     <>
       <View style={[styles.pictures, sideBySide && styles.sideBySide]}>
         <CuePicture item={item} showsSituation={!mouth} style={sideBySide && styles.share} />
         {mouth && <View style={[styles.mouth, sideBySide && styles.share]}>{mouth}</View>}
       </View>
+      {(mouth || support.playsFirst) && <ListenButtons audio={audio} />}
       <View style={stageStyles.prompt}>
         <RevealedModel />
         <Hints audio={audio} />
       </View>
-      {!mouth && support.playsFirst && <ListenButtons audio={audio} />}
     </>
   );
 }

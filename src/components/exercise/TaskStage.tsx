@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ItemPicture } from '../common/ItemPicture';
 import { BigPlayButton } from './BigPlayButton';
+import { ListenButtons } from './ListenButtons';
 import { MouthPanel, type MouthPanelProps } from './mouth/MouthPanel';
 import { PictureChoice } from './PictureChoice';
 import { SpeakingTask } from './SpeakingTask';
@@ -24,7 +25,12 @@ export function TaskStage({ videoUri, onVideoError, ...task }: MouthPanelProps):
     return <SpeakingTask {...task} mouth={mouth} />;
   }
   if (mouth) {
-    return mouth;
+    return (
+      <>
+        {mouth}
+        <ListenButtons audio={audio} />
+      </>
+    );
   }
   switch (trial.task) {
     case 'pickPicture':

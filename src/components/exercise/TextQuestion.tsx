@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isOpen } from '../../../domain/exercise/step';
 import { useKeys } from '../../hooks/useKeys';
 import { usePageSize } from '../../hooks/usePageSize';
-import { palette, space, typeSize } from '../../theme';
+import { palette } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { ChoiceCard } from './ChoiceCard';
 import { useLiveTrial } from './liveTrial';
-import { SCROLL_NOTICE_MS, stageStyles } from './stageStyles';
+import { ReadingText } from './ReadingText';
+import { stageStyles } from './stageStyles';
 import type { TaskProps } from './taskProps';
 
 const ANSWERS = [
@@ -30,7 +31,6 @@ function Question({ variant }: { variant: 'heading' | 'bold' }): ReactElement {
 export function TextQuestion({ trial, step, dispatch }: TaskProps): ReactElement {
   const { t } = useTranslation();
   const { wide } = usePageSize();
-  const { item } = trial;
   const choose = (choice: string): void => dispatch({ type: 'chosen', choice });
   useKeys(key =>
     ANSWERS.forEach(
@@ -40,22 +40,7 @@ export function TextQuestion({ trial, step, dispatch }: TaskProps): ReactElement
 
   return (
     <>
-      <ScrollView
-        tabIndex={0}
-        nestedScrollEnabled
-        persistentScrollbar
-        scrollEventThrottle={SCROLL_NOTICE_MS}
-        onScroll={() => dispatch({ type: 'touched' })}
-        style={[stageStyles.panel, stageStyles.stretch, styles.page]}
-        contentContainerStyle={styles.pageContent}
-      >
-        {item.title !== null && (
-          <AppText variant="heading" headingLevel={2}>
-            {item.title}
-          </AppText>
-        )}
-        <AppText style={wide ? styles.wideText : styles.text}>{item.text}</AppText>
-      </ScrollView>
+      <ReadingText item={trial.item} dispatch={dispatch} />
       <View style={stageStyles.prompt}>
         <Question variant={wide ? 'heading' : 'bold'} />
       </View>
@@ -84,16 +69,6 @@ export function TextQuestion({ trial, step, dispatch }: TaskProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  page: { minHeight: 150 },
-  pageContent: {
-    gap: space.s,
-    padding: space.l,
-    width: '100%',
-    maxWidth: 860,
-    alignSelf: 'center',
-  },
-  text: { lineHeight: 33 },
-  wideText: { fontSize: typeSize.heading, lineHeight: 40 },
   answer: { minHeight: 72, borderColor: palette.outline },
   answerContent: { justifyContent: 'center' },
 });

@@ -22,7 +22,7 @@ import type { TaskProps } from './taskProps';
 import { TrialInstruction } from './TrialInstruction';
 import { useTrialAudio, type MouthKind } from './useTrialAudio';
 
-const ONE_ROW_FOOTER_WIDTH = 900;
+const ONE_ROW_FOOTER_WIDTH = 840;
 
 interface TrialViewProps {
   runner: Runner;
@@ -85,11 +85,14 @@ export const TrialView = memo(function TrialViewContent({
     step.phase === 'skipped' ? '' : helpsFor(trial, set.area, mouth !== null).join();
   const helps = useMemo(() => HELPS.filter(help => helpNames.includes(help)), [helpNames]);
 
-  const inOneRow = width >= ONE_ROW_FOOTER_WIDTH;
+  const isRoomy = width >= ONE_ROW_FOOTER_WIDTH;
+  // A text needs the height, and has no help on the right half of the bar.
+  const inOneRow = isRoomy || trial.task === 'answerQuestion';
   const footer = (
     <View style={[styles.footer, inOneRow && styles.footerRow]}>
       <HelpBar
         helps={helps}
+        places={inOneRow && !isRoomy ? HELPS.length / 2 : HELPS.length}
         leadsWithMouth={patient.apraxia && set.area === 'speaking'}
         onHelp={giveHelp}
         style={inOneRow && flex.fill}

@@ -14,7 +14,7 @@ import type { Step } from '../../../domain/exercise/step';
 import { LIMITS } from '../../../domain/limits';
 import { useSteadyCallback } from '../../hooks/useSteadyCallback';
 import { useTapGuard } from '../../hooks/useTapGuard';
-import { typeface, typeSize } from '../../theme';
+import { space, typeface, typeSize } from '../../theme';
 import { TextField } from '../common/TextField';
 import { GermanLetters } from './GermanLetters';
 import { LetterSlots, type Slot } from './LetterSlots';
@@ -31,6 +31,10 @@ const NO_ASSISTANCE = {
   // Many Android keyboards suggest words for every other type.
   keyboardType: Platform.OS === 'android' ? 'visible-password' : 'default',
 } as const;
+
+/** Enough to keep all that was typed in view. */
+const LINES = { word: 1, phrase: 2, sentence: 3, text: 3 };
+const LINE_HEIGHT = 33;
 
 function slotWords(pattern: (string | null)[]): Slot[][] {
   const words: Slot[][] = [[]];
@@ -83,6 +87,9 @@ const AnswerField = memo(function AnswerFieldContent({
     focusAt(start + 1);
   });
 
+  const check = (): unknown => isMeant() && dispatch({ type: 'checked' });
+  const lines = LINES[item.type];
+
   const blanks = [...item.text].map(character => (isLetter(character) ? null : character));
   const pattern = kept?.pattern ?? (support.showsLetterCount ? blanks : null);
   const label = kept
@@ -102,10 +109,15 @@ const AnswerField = memo(function AnswerFieldContent({
         selection={placedCursor}
         enterKeyHint="done"
         blurOnSubmit={false}
-        onChangeText={text => dispatch({ type: 'typed', text })}
+        multiline={lines > 1}
+        // In a field of several lines, Enter arrives as a line break.
+        onChangeText={text => (text.includes('\n') ? check() : dispatch({ type: 'typed', text }))}
         onSelectionChange={({ nativeEvent }) => (cursor.current = nativeEvent.selection)}
-        onSubmitEditing={() => isMeant() && dispatch({ type: 'checked' })}
-        style={[styles.input, item.type === 'word' && styles.word]}
+        onSubmitEditing={check}
+        style={[
+          styles.input,
+          lines === 1 ? styles.word : { minHeight: lines * LINE_HEIGHT + 2 * space.l },
+        ]}
       />
       <GermanLetters onLetter={insert} />
     </>

@@ -34,6 +34,9 @@ export async function keepMediaOffline(
   const queue = [...setKeys].filter(key => !stored.has(key));
   const progress = { done: 0, total: queue.length };
   const faults: unknown[] = [];
+  if (queue.length > 0) {
+    onProgress({ ...progress });
+  }
   async function work(): Promise<void> {
     for (let key = queue.shift(); key !== undefined; key = queue.shift()) {
       try {

@@ -8,8 +8,6 @@ import { currentUser } from '../../../services/account/currentUser';
 import { space } from '../../../theme';
 import { ActionButton } from '../../common/ActionButton';
 import { AppText } from '../../common/AppText';
-import { Row } from '../../common/Row';
-import { ListenButtons } from '../ListenButtons';
 import { stageStyles } from '../stageStyles';
 import type { TaskProps } from '../taskProps';
 import { AnimatedMouth } from './AnimatedMouth';
@@ -45,46 +43,45 @@ export function MouthPanel({
   });
 
   return (
-    <View style={styles.panel}>
-      <View style={[stageStyles.panel, styles.screen]}>
-        <View style={[stageStyles.stretch, styles.mouth]}>
-          {isDrawn && (
-            <AnimatedMouth
-              track={track ?? null}
-              playback={audio.drawn}
-              label={t('exercise.drawnMouth')}
-            />
-          )}
-          {videoUri && (
-            <VideoClip
-              uri={videoUri}
-              rate={audio.rate}
-              playCount={audio.videoPlays}
-              onEnd={() => dispatch({ type: 'touched' })}
-              onError={onVideoError}
-            />
-          )}
-        </View>
-        <Row style={styles.caption}>
-          <AppText variant="muted">{isDrawn ? t('exercise.animation') : ''}</AppText>
-        </Row>
-        {trial.task !== 'speak' && (
-          <ActionButton
-            label={t('common.close')}
-            icon="close"
-            tone="outline"
-            onPress={audio.closeMouth}
+    <View style={[stageStyles.panel, styles.screen]}>
+      <View style={[stageStyles.stretch, styles.mouth]}>
+        {isDrawn && (
+          <AnimatedMouth
+            track={track ?? null}
+            playback={audio.drawn}
+            label={t('exercise.drawnMouth')}
           />
         )}
+        {videoUri && (
+          <VideoClip
+            uri={videoUri}
+            rate={audio.rate}
+            playCount={audio.videoPlays}
+            onEnd={() => dispatch({ type: 'touched' })}
+            onError={onVideoError}
+          />
+        )}
+        {isDrawn && (
+          <AppText variant="muted" style={styles.caption}>
+            {t('exercise.animation')}
+          </AppText>
+        )}
       </View>
-      <ListenButtons audio={audio} />
+      {trial.task !== 'speak' && (
+        <ActionButton
+          label={t('common.close')}
+          icon="close"
+          tone="outline"
+          onPress={audio.closeMouth}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, gap: space.s },
-  screen: { flexGrow: 1, padding: space.s },
+  screen: { flexGrow: 1, gap: space.s, padding: space.s },
   mouth: { minHeight: 130 },
-  caption: { justifyContent: 'center' },
+  // Beside the chin, where it takes no room from the mouth.
+  caption: { position: 'absolute', bottom: 0, left: 0 },
 });
