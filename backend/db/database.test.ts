@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { setScene } from '../testing/scene';
 import { serverPerTest } from '../testing/serverPerTest';
 import { POSTGRES_URL } from '../testing/storage';
 import { openDatabase } from './database';
@@ -17,6 +18,17 @@ onPostgres('PostgreSQL', () => {
     });
     await expect(cut).rejects.toThrow();
     expect((await server().anonymous.ok('GET', '/health')).status).toBe('ok');
+  });
+
+  test("the planner's statistics hold no word of a patient", async () => {
+    const { db } = server().services;
+    const { therapist, patient, set, item } = await setScene(server());
+    await setScene(server(), therapist);
+    await sql`analyze`.execute(db);
+    const { rows } = await sql`select most_common_vals::text, histogram_bounds::text
+      from pg_stats where schemaname = 'public' and tablename <> 'libraryItems'`.execute(db);
+    const words = [patient.severity, patient.pseudonym, set.name, item.text];
+    expect(words.filter(word => JSON.stringify(rows).includes(word))).toEqual([patient.severity]);
   });
 
   test('a database that does not exist is named with its setting', async () => {
