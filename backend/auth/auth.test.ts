@@ -31,13 +31,15 @@ test('a code is mailed over SMTP and works once; the demo code does not', async 
     SMALL_CATALOGUE,
   );
   try {
-    await mailing.anonymous.ok('POST', '/auth/therapist/code', { email: ' Anna@Praxis.example' });
-    expect(mails).toMatchObject([{ to: 'anna@praxis.example' }]);
+    await mailing.anonymous.ok('POST', '/auth/therapist/code', {
+      email: ' Anna@Logopädie.example\u200b',
+    });
+    expect(mails).toMatchObject([{ to: 'anna@logopädie.example' }]);
     const code = /lautet: (\d{6})/.exec(mails[0].body)![1];
     const verify = async (typed: string) =>
       (
         await mailing.anonymous.call('POST', '/auth/therapist/verify', {
-          email: 'anna@praxis.example',
+          email: 'anna@logopädie.example',
           code: typed,
         })
       ).status;

@@ -3,8 +3,14 @@ import { normalizeInviteCode } from '../inviteCode';
 import { LIMITS } from '../limits';
 import { optionalLine, typedLine, wholeNumber } from './fields';
 
+/** Unlike yup's own, it allows umlauts in the domain. */
+const EMAIL_PATTERN = /^[\w.!#$%&'*+/=?^`{|}~-]+@[\p{L}\d-]+(\.[\p{L}\d-]+)*$/u;
+
 export const codeRequestSchema = object({
-  email: typedLine(254).lowercase().email().required(),
+  email: typedLine(254)
+    .lowercase()
+    .matches(EMAIL_PATTERN, 'email must be an e-mail address')
+    .required(),
 });
 
 export const codeCheckSchema = codeRequestSchema.shape({

@@ -17,6 +17,9 @@ export const mediaKey = string().matches(
   '${path} must be a media key',
 );
 
+/** Soft hyphens and zero-width spaces, as they come along from Word or a web page. */
+const INVISIBLE = /[\u00ad\u200b\u2060\ufeff]/g;
+
 /** Typed or pasted text: one Unicode form, without control characters or outer spaces. */
 export function typedText(maxLength: number): StringSchema {
   return string()
@@ -24,6 +27,7 @@ export function typedText(maxLength: number): StringSchema {
       typeof value === 'string'
         ? value
             .normalize('NFC')
+            .replace(INVISIBLE, '')
             .replace(/\r\n?/g, '\n')
             .replace(/(?!\n)\p{Cc}/gu, ' ')
             .trim()
