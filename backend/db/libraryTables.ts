@@ -10,7 +10,6 @@ export interface ImportedMediumRow {
   hasArticle: Flag;
   credit: string;
   licence: string;
-  origin: string;
 }
 
 export interface LibraryTables {

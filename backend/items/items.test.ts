@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mouthTrackKey, type MouthTrack } from '../../domain/model/mouth';
 import { DAY_MS } from '../clock';
-import { loadCatalogue } from '../library/catalogue';
+import { loadLibraryItems } from '../library/loadLibrary';
 import { eraseRemovedFiles, expireUploads, removePatientMaterial } from '../media/removal';
 import { mediaPath } from '../media/store';
 import type { TestClient } from '../testing/client';
@@ -35,8 +35,8 @@ const statusesOf = (key: string) =>
 
 test("the pages hold the catalogue and the therapist's own items, once each", async () => {
   const own = await addOwnItem(therapist);
-  expect(await allItems(therapist)).toEqual([...loadCatalogue(), own]);
-  expect(await allItems(colleague)).toEqual(loadCatalogue());
+  expect(await allItems(therapist)).toEqual([...(await loadLibraryItems()), own]);
+  expect(await allItems(colleague)).toEqual(await loadLibraryItems());
 });
 
 test('an own item gets its syllables, its shown word and its speech', async () => {

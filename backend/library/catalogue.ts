@@ -5,9 +5,7 @@ import { newItem, type ItemFacts } from '../items/newItem';
 import { recipeKey } from '../media/recipes';
 import { sceneOfDrawing } from '../media/scene';
 import {
-  CATALOGUE_FOLDER,
   entriesIn,
-  readCatalogueFiles,
   type CatalogueFile,
   type Placed,
 } from './catalogueFiles';
@@ -45,10 +43,6 @@ export function libraryId(type: ItemType, key: string): string {
 
 export function syllablesOf(split: string): string[] {
   return split.split(/[-= ]/);
-}
-
-export function loadCatalogue(folder = CATALOGUE_FOLDER): Item[] {
-  return parseCatalogue(readCatalogueFiles(folder)).map(entry => entry.item);
 }
 
 export function parseCatalogue(files: readonly CatalogueFile[]): LibraryEntry[] {

@@ -11,7 +11,7 @@ test.each([
   ['with other headings', Buffer.from(CLEAN.replace('file\tlicence', ' File \tLICENSE'))],
 ])('reads a file that is %s', (_how, bytes) => {
   expect([...parseCredits(bytes)]).toEqual([
-    [creditName('obst/Käse.jpg'), { credit: 'Jo "Knips" Müller', licence: 'CC0', origin: '' }],
+    [creditName('obst/Käse.jpg'), { credit: 'Jo "Knips" Müller', licence: 'CC0' }],
   ]);
 });
 

@@ -7,7 +7,6 @@ export const CREDITS_FILE = 'credits.tsv';
 export interface Credit {
   credit: string;
   licence: string;
-  origin: string;
 }
 
 /** The same for every way of writing a file's path, so that rows and files find each other. */
@@ -46,7 +45,7 @@ export function parseCredits(bytes: Buffer): Map<string, Credit> {
   return new Map(
     rows.slice(headerAt + 1).map(row => {
       const cell = (column: string): string => row[columns.indexOf(column)] ?? '';
-      const credit = { credit: cell('credit'), licence: cell('licence'), origin: cell('origin') };
+      const credit = { credit: cell('credit'), licence: cell('licence') };
       return [creditName(cell('file')), credit];
     }),
   );

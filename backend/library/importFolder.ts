@@ -17,7 +17,7 @@ import { filesIn } from './mediaFolder';
 import { seedLibrary } from './seed';
 
 const PROGRESS_STEP = 200;
-const NO_CREDIT: Credit = { credit: '', licence: '', origin: '' };
+const NO_CREDIT: Credit = { credit: '', licence: '' };
 
 interface Run {
   services: Services;
@@ -59,11 +59,11 @@ async function fillSlot(
     }
     try {
       const key = await importFile(services.config, path.join(folder, file), field, present?.key);
-      const { credit, licence, origin } =
+      const { credit, licence } =
         credits.get(creditName(file)) ??
         credits.get(creditName(path.basename(file))) ??
         (key === present?.key ? present : NO_CREDIT);
-      row = { itemId: item.id, field, key, hasArticle: Number(hasArticle), credit, licence, origin };
+      row = { itemId: item.id, field, key, hasArticle: Number(hasArticle), credit, licence };
       summary.matched[field] += 1;
       summary.uncredited += Number(credit === '');
     } catch (error) {

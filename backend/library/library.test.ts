@@ -82,9 +82,7 @@ test('an import replaces built-in media, names what it left, and is then complet
   expect(await word('Hund')).toMatchObject({ pictureKind: 'drawing', recordingHasArticle: true });
   expect(await therapist.ok('GET', '/library/credits')).toEqual({
     photoCount: 1,
-    recordingCount: 2,
-    videoCount: 0,
-    credits: [{ credit: 'Ida', licence: 'CC0', fileCount: 1, origins: ['Idas Garten'] }],
+    credits: [{ credit: 'Ida', licence: 'CC0', fileCount: 1 }],
   });
   expect((await loadLibraryItems(folder)).find(item => item.id === apple.id)).toMatchObject({
     pictureKind: 'photo',

@@ -28,7 +28,7 @@ export interface FileMatch {
   rank: number;
 }
 
-export function fieldFor(file: string): MediaField | undefined {
+function fieldFor(file: string): MediaField | undefined {
   const extension = path.extname(file).slice(1).toLowerCase();
   return (Object.keys(EXTENSIONS) as MediaField[]).find(field =>
     EXTENSIONS[field].includes(extension),

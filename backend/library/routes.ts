@@ -1,5 +1,4 @@
 import { groupedBy } from '../../domain/library/derived';
-import type { MediaField } from '../../domain/model/item';
 import { route } from '../http/route';
 
 export const libraryRoutes = [
@@ -10,11 +9,9 @@ export const libraryRoutes = [
     async handle({ services }) {
       const media = await services.db
         .selectFrom('importedMedia')
-        .select(['field', 'credit', 'licence', 'origin'])
+        .select(['field', 'credit', 'licence'])
         .orderBy('credit')
-        .orderBy('origin')
         .execute();
-      const count = (field: MediaField): number => media.filter(row => row.field === field).length;
       const groups = groupedBy(media, ({ credit, licence }) =>
         credit || licence ? [`${credit}\t${licence}`] : [],
       );
@@ -22,12 +19,9 @@ export const libraryRoutes = [
         credit: rows[0]?.credit,
         licence: rows[0]?.licence,
         fileCount: rows.length,
-        origins: [...new Set(rows.map(row => row.origin).filter(Boolean))],
       }));
       return {
-        photoCount: count('photoKey'),
-        recordingCount: count('audioKey'),
-        videoCount: count('videoKey'),
+        photoCount: media.filter(row => row.field === 'photoKey').length,
         credits: credits.sort((a, b) => b.fileCount - a.fileCount),
       };
     },

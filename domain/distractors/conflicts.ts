@@ -32,7 +32,7 @@ export function shareName(a: Item, b: Item): boolean {
   return namesOf(a).some(name => namesOf(b).includes(name));
 }
 
-export function areFamily(a: Item, b: Item): boolean {
+function areFamily(a: Item, b: Item): boolean {
   return a.relations.family !== null && a.relations.family === b.relations.family;
 }
 

@@ -3,7 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { Day } from '../model/session';
 import { localDay } from '../progress/calendar';
 
-export const IDLE_AFTER_MS = 60_000;
+const IDLE_AFTER_MS = 60_000;
 
 /** Adds the time between two interactions, up to the idle limit, to the local days it falls on. */
 export function addActiveTime(

@@ -6,7 +6,7 @@ import { addActiveTime, wholeSecondsByDay } from './activeTime';
 import { firstStep, isOpen, reduceStep, SETTLE_MS, type Step, type StepEvent } from './step';
 import { optionCountOf, type Trial } from './trials';
 
-export const LONGEST_PAUSE_MS = 30 * 60_000;
+const LONGEST_PAUSE_MS = 30 * 60_000;
 export const ITEMS_BETWEEN_RESTS = 10;
 
 /** A session being played: all that is needed, with its trials, to go on after a restart. */

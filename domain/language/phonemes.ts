@@ -8,7 +8,7 @@ const SYLLABIC = /[\u0329\u030d]/u;
  * The sounds of a German transcription. A diphthong or an affricate (pf, ts, tʃ, dʒ) is one,
  * and each keeps its length mark and diacritics: "ˈapfl̩" gives a, pf, l̩.
  */
-export function splitPhonemes(ipa: string): string[] {
+function splitPhonemes(ipa: string): string[] {
   // A stress mark or glottal stop parts two sounds that would otherwise be read as one.
   return (
     ipa

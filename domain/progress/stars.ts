@@ -1,7 +1,7 @@
 import type { Day, Session } from '../model/session';
 import { daysOfWeek, isoWeekOf } from './calendar';
 
-export const SECONDS_PER_STAR = 600;
+const SECONDS_PER_STAR = 600;
 
 export interface StarDay {
   isoWeek: string;

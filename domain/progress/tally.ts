@@ -18,7 +18,7 @@ export function isScored({ correct, tries, optionCount }: Outcome): boolean {
   return correct && !(tries === 2 && optionCount === 2);
 }
 
-export function tallyOf(attempt: Outcome & Pick<Attempt, 'helpsUsed'>): Tally {
+function tallyOf(attempt: Outcome & Pick<Attempt, 'helpsUsed'>): Tally {
   const firstTry = attempt.correct && attempt.tries === 1;
   const helped = attempt.helpsUsed.length > 0;
   return {

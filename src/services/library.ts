@@ -3,9 +3,7 @@ import { api } from './account/currentUser';
 
 export interface LibraryCredits {
   photoCount: number;
-  recordingCount: number;
-  videoCount: number;
-  credits: { credit: string; licence: string; fileCount: number; origins: string[] }[];
+  credits: { credit: string; licence: string; fileCount: number }[];
 }
 
 export const libraryCreditsQuery: UseQueryOptions<LibraryCredits> = {

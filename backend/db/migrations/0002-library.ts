@@ -16,7 +16,6 @@ const STATEMENTS = [
     "hasArticle" integer not null,
     "credit" text not null,
     "licence" text not null,
-    "origin" text not null,
     primary key ("itemId", "field")
   )`,
   // A patient's rows do not cascade: their files must be listed for erasing first.

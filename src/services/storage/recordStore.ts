@@ -2,7 +2,7 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { Failure, inStorage } from '../failure';
 
 /** Raise it with a migration in `openRecordStore` whenever a stored shape changes. */
-export const DEVICE_FORMAT = 1;
+const DEVICE_FORMAT = 1;
 const FORMAT_KEY = 'format';
 
 export type KeyValueStorage = Pick<
