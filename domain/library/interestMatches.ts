@@ -12,6 +12,8 @@ export type InterestMatches = ReadonlyMap<Item, number>;
 const LOOSENESS = { named: 0, group: 0.5, neighbour: 1.5, withinInterest: 2 };
 const LIBRARY_INTERESTS = new Set(INTERESTS.map(foldQuickly));
 const SHORTEST_COMPOUND_PART = 4;
+/** Among all the library's words, a shorter one begins some by chance: Skat, Skateboard. */
+const SHORTEST_WORD_START = 5;
 
 const itemsByTag = derived((index: ItemIndex) => groupedBy(index.items, item => item.tags));
 const itemsByGroup = derived((index: ItemIndex) =>
@@ -20,14 +22,15 @@ const itemsByGroup = derived((index: ItemIndex) =>
 const plainNameOf = derived((item: Item) => withoutUmlauts(nameOf(item)));
 
 /** Finds a word in plain folded text, inflected or as part of a compound. */
-function patternFor(word: string): RegExp {
+function patternFor(word: string, shortestStart: number): RegExp {
   const stem = word.replace(/^(.{3,}?)(en|e|n|s)$/, '$1');
   const forms = [`(^| )${stem}(e|en|n|er|s|t)?( |$)`];
   if (/...er$/.test(word)) {
     forms.push(`^${word.slice(0, -2)}( |$)`);
   }
   if (stem.length >= SHORTEST_COMPOUND_PART) {
-    forms.push(`(^| )(${stem}|${word})[a-z]{4}`, `^[a-z]{4,}${stem}e?( |$)`);
+    const starts = [stem, word].filter(start => start.length >= shortestStart);
+    forms.push(...starts.map(start => `(^| )${start}[a-z]{4}`), `^[a-z]{4,}${stem}e?( |$)`);
   }
   return new RegExp(forms.join('|'));
 }
@@ -47,7 +50,7 @@ function findMatches(folded: string, index: ItemIndex): InterestMatches {
   }
 
   const plain = withoutUmlauts(folded);
-  const patterns = contentWords(plain).map(patternFor);
+  const patterns = contentWords(plain).map(word => patternFor(word, SHORTEST_WORD_START));
   const isNamedIn = (text: string): boolean => patterns.some(pattern => pattern.test(text));
   const named = index.items.filter(item => isNamedIn(plainNameOf(item)) || namesOf(item).includes(folded));
   const namedIds = new Set(named.map(item => item.id));
@@ -67,14 +70,16 @@ function findMatches(folded: string, index: ItemIndex): InterestMatches {
     }
   }
   for (const [group, items] of itemsByGroup(index)) {
-    if (isNamedIn(withoutUmlauts(foldQuickly(group)))) {
+    // A group such as "Berufe in Kunst und Forschung" is only in part about either.
+    if (!group.includes(' und ') && isNamedIn(withoutUmlauts(foldQuickly(group)))) {
       items.forEach(item => add(item, LOOSENESS.group));
     }
   }
   // "Autos" names the interest Auto, and "Gartenarbeit" lies within Garten.
   for (const [tag, items] of itemsByTag(index)) {
     const plainTag = withoutUmlauts(foldQuickly(tag));
-    if (plainTag !== '' && (isNamedIn(plainTag) || patternFor(plainTag).test(plain))) {
+    const liesWithin = patternFor(plainTag, SHORTEST_COMPOUND_PART).test(plain);
+    if (plainTag !== '' && (isNamedIn(plainTag) || liesWithin)) {
       items.forEach(item => add(item, LOOSENESS.withinInterest + item.tags.indexOf(tag)));
     }
   }

@@ -2,6 +2,7 @@ import { matchesOfInterest } from '../library/interestMatches';
 import { itemsWithIds, type ItemIndex } from '../library/itemIndex';
 import type { Item } from '../model/item';
 import { effortOf, ranksByArticulation } from './levelFit';
+import { topicsOf, type Topic } from './topics';
 import type { ProposalContext, ProposalPatient, Reason, ReasonSource } from './types';
 
 const MASTERED_RUN = 3;
@@ -48,13 +49,13 @@ export function toReason(item: Item, interest: string | null, context: ProposalC
   };
 }
 
-/** The patient's interests that an item serves, the most fitting first. */
+/** The patient's topics that an item serves, the most fitting first. */
 export function interestsServed(item: Item, context: ProposalContext, index: ItemIndex): string[] {
-  const looseness = (interest: string): number =>
-    matchesOfInterest(interest, index).get(item) ?? Infinity;
-  return context.patient.interests
-    .filter(interest => looseness(interest) < Infinity)
-    .sort((a, b) => looseness(a) - looseness(b));
+  const looseness = ({ matches }: Topic): number => matches.get(item) ?? Infinity;
+  return topicsOf(context.patient.interests, index)
+    .filter(topic => looseness(topic) < Infinity)
+    .sort((a, b) => looseness(a) - looseness(b))
+    .map(({ interest }) => interest);
 }
 
 /** The reason line of an item that is in a set already. */

@@ -1,5 +1,4 @@
 import { compareText, groupedBy } from '../library/derived';
-import { matchesOfInterest } from '../library/interestMatches';
 import type { ItemIndex } from '../library/itemIndex';
 import { isOwn } from '../library/names';
 import { LIMITS } from '../limits';
@@ -15,6 +14,7 @@ import {
   type Material,
 } from './levelFit';
 import { sourceOf, standingOf } from './reasons';
+import { topicsOf } from './topics';
 import type { ProposalContext, ReasonSource } from './types';
 
 /** An item as a way to serve one interest, or none. */
@@ -97,15 +97,12 @@ function compareOptions(a: Option, b: Option): number {
 export function shortlistFor(context: ProposalContext, index: ItemIndex): Option[] {
   const taken = new Set([...(context.itemIds ?? []), ...(context.rejectedIds ?? [])]);
   const eligible = index.items.filter(item => !taken.has(item.id) && isEligible(item, context));
-  const interests = context.patient.interests.map(interest => ({
-    interest,
-    matches: matchesOfInterest(interest, index),
-  }));
+  const topics = topicsOf(context.patient.interests, index);
 
   const options: Option[] = [];
   for (const item of eligible) {
     const before = options.length;
-    for (const { interest, matches } of interests) {
+    for (const { interest, matches } of topics) {
       const looseness = matches.get(item);
       if (looseness !== undefined) {
         options.push(toOption(item, interest, looseness, context));

@@ -1,15 +1,24 @@
 import { articulationEffort } from '../../domain/language/articulation';
+import { countMaterial } from '../../domain/library/interestMatches';
 import { readPastedList } from '../../domain/library/pastedList';
 import { searchItems } from '../../domain/library/search';
 import { INTERESTS } from '../../domain/model/interests';
-import { SEVERITIES } from '../../domain/model/patient';
-import { defaultSetSize, proposeProgramme } from '../../domain/proposals/programme';
+import { SEVERITIES, type Severity } from '../../domain/model/patient';
+import {
+  defaultSetSize,
+  proposeProgramme,
+  type ProposedSet,
+} from '../../domain/proposals/programme';
 import { proposeItems } from '../../domain/proposals/propose';
 import { uncoveredInterests } from '../../domain/proposals/reasons';
+import type { Proposal } from '../../domain/proposals/types';
 import { obstacleIn } from '../../domain/sets/playability';
 import { builtInSeed } from './seed';
 
 const seed = builtInSeed();
+const programmeFor = (severity: Severity, interests: string[], id = 'patient'): ProposedSet[] =>
+  proposeProgramme({ id, severity, interests, apraxia: false }, seed.index);
+const textsOf = ({ items }: Proposal): string[] => items.map(({ item }) => item.text);
 
 test.each(INTERESTS)('%s gets a full, playable set at every severity in every area', interest => {
   for (const severity of SEVERITIES) {
@@ -40,6 +49,25 @@ test.each(INTERESTS)('%s gets a full, playable set at every severity in every ar
       expect(unfit.map(({ item }) => item.text)).toEqual([]);
     }
   }
+});
+
+test.each([
+  ['Hunde', 'Tiere'],
+  ['Enkelkinder', 'Familie'],
+  ['Wandern', 'Natur'],
+  ['FC Bayern', 'Fußball'],
+])('the free tag "%s" is filled up from %s', (tag, wider) => {
+  const words = programmeFor('moderate', [tag])
+    .flatMap(({ items }) => items)
+    .filter(({ item }) => item.wordClass === 'noun');
+  const topics = new Set(words.map(({ reason }) => reason.interest));
+  topics.delete(tag);
+  expect([...topics]).toEqual([wider]);
+});
+
+test('a free tag does not count what only shares its letters', () => {
+  expect(countMaterial('Skat', seed.index).total).toBe(0);
+  expect(countMaterial('Autofahren', seed.index).total).toBeGreaterThan(20);
 });
 
 test('Mama is easier to say than Dose, Dose than Paket, and Paket than Strumpf', () => {
