@@ -141,14 +141,25 @@ export function suitsLevel(item: Item, context: ProposalContext): boolean {
 
 /** A picture shows a quality less plainly than a thing. */
 const ADJECTIVE_MISFIT = 2;
+const UNUSUAL_FORM_MISFIT = 2;
+const UNUSUAL_SPELLING = /[-y]|\p{Lu}{2}/u;
+
+/** The first levels want a plain singular, and in print no T-Shirt, CD or Handy. */
+function isUnusualForm({ plural, text }: Item, { area, difficulty }: ProposalContext): boolean {
+  const isInPrint = area === 'reading' || area === 'writing';
+  return difficulty <= 2 && (plural || (isInPrint && UNUSUAL_SPELLING.test(text)));
+}
 
 /** How far an item is from its level's ideal, in steps of about one frequency band. */
 export function levelMisfit(item: Item, context: ProposalContext): number {
   const level = levelOf(context);
   if (item.type === 'word') {
+    // A verb is about as hard as a noun that is one band rarer.
+    const band = item.frequencyBand - Number(item.wordClass === 'verb');
     return (
-      distance(item.frequencyBand, level.idealBands) +
+      distance(band, level.idealBands) +
       distance(item.syllables, level.idealSyllables) +
+      (isUnusualForm(item, context) ? UNUSUAL_FORM_MISFIT : 0) +
       (item.wordClass === 'adjective' ? ADJECTIVE_MISFIT : 0)
     );
   }

@@ -1,10 +1,11 @@
 import { shareName } from '../distractors/conflicts';
 import { libraryTwins, linkedTo } from '../distractors/meaning';
 import { itemsWithIds, type ItemIndex } from '../library/itemIndex';
+import { nameOf, stemsOf, withoutUmlauts } from '../library/names';
 import type { Item } from '../model/item';
 import { materialOf, mixFor } from './levelFit';
 import { interestsServed, sourceOf } from './reasons';
-import { shortlistFor, type Option } from './shortlist';
+import { isFillUp, shortlistFor, type Option } from './shortlist';
 import type { ProposalContext } from './types';
 
 /** A further cost that a caller puts on an option, given those chosen so far. */
@@ -16,16 +17,24 @@ const COST = {
   uncoveredInterest: -10,
   beyondInterestShare: 0.8,
   beyondMaterialShare: 3,
+  /** Verbs and phrases need no interest only within their share. */
+  beyondFreeShare: 8,
   sameGroup: 0.5,
   sameFamily: 3,
 };
 
-/** Whether one set should not hold both: synonyms, look-alikes, or an own word and its namesake. */
+function isVerbOf(verb: Item, noun: Item): boolean {
+  return verb.wordClass === 'verb' && stemsOf(nameOf(verb)).includes(withoutUmlauts(nameOf(noun)));
+}
+
+/** One set should not hold synonyms, look-alikes, Säge and sägen, or an own word and its namesake. */
 function areInterchangeable(a: Item, b: Item, index: ItemIndex): boolean {
   return (
     a.id === b.id ||
     (a.type !== 'text' && b.type !== 'text' && a.photoKey === b.photoKey) ||
     shareName(a, b) ||
+    isVerbOf(a, b) ||
+    isVerbOf(b, a) ||
     (a.wordClass === b.wordClass && linkedTo(a, 'lookalikes', index).includes(b)) ||
     libraryTwins(a, index).includes(b) ||
     libraryTwins(b, index).includes(a)
@@ -62,6 +71,9 @@ function balanceCost(
     const excess = ofMaterial(material) + 1 - Math.round((mix[material] ?? 0) * size);
     // Where words are all that is left, their share must not send the set to everyday material.
     let cost = excess > 0 ? COST.beyondMaterialShare + Math.min(excess, 3) : 0;
+    if (excess > 0 && source === 'everyday' && !isFillUp({ source, material })) {
+      cost += COST.beyondFreeShare;
+    }
     if (interest !== null) {
       const load = ofInterest(interest);
       cost +=

@@ -37,15 +37,19 @@ const WITHOUT_INTEREST: Record<Material, number> = {
 };
 
 const COST = {
-  looseInterest: 0.6,
+  looseInterest: 0.8,
   mastered: 30,
   drawing: 0.4,
   syntheticVoice: 0.3,
   notEveryday: 1.5,
+  delicate: 12,
   luck: 0.6,
 };
 
 const EVERYDAY_CATEGORIES = new Set(['Essen', 'Getränke', 'Küche', 'Wohnen', 'Körper', 'Kleidung']);
+const EVERYDAY_ACTIONS = new Set(['Essen und Kochen', 'Haus und Garten', 'Pflegen und ruhen']);
+/** Beer and blood are for the therapist to choose. */
+const DELICATE_GROUPS = new Set(['Mit Alkohol', 'Im Körper']);
 const SHORTLIST_LENGTH = 2 * LIMITS.setItems;
 
 export function isFillUp({ source, material }: Pick<Option, 'source' | 'material'>): boolean {
@@ -67,6 +71,14 @@ function isEligible(item: Item, context: ProposalContext): boolean {
   return isPersonal ? context.difficulty >= lowestLevel : suitsLevel(item, context);
 }
 
+function isEveryday(item: Item): boolean {
+  return (
+    item.type !== 'word' ||
+    EVERYDAY_CATEGORIES.has(item.category) ||
+    EVERYDAY_ACTIONS.has(item.subcategory ?? '')
+  );
+}
+
 function toOption(
   item: Item,
   interest: string | null,
@@ -75,12 +87,13 @@ function toOption(
 ): Option {
   const source = sourceOf(item, interest !== null, context);
   const material = materialOf(item);
-  const isEveryday = material !== 'word' || EVERYDAY_CATEGORIES.has(item.category);
   const misfit = levelMisfit(item, context);
   const cost =
     (source === 'missed' || source === 'own' ? Math.min(misfit, 1) : misfit) +
     looseness * COST.looseInterest +
-    (source === 'everyday' ? WITHOUT_INTEREST[material] + (isEveryday ? 0 : COST.notEveryday) : 0) +
+    (source === 'everyday' ? WITHOUT_INTEREST[material] : 0) +
+    (source === 'everyday' && !isEveryday(item) ? COST.notEveryday : 0) +
+    (DELICATE_GROUPS.has(item.subcategory ?? '') ? COST.delicate : 0) +
     (standingOf(item, context) === 'mastered' ? COST.mastered : 0) +
     (item.pictureKind === 'photo' ? 0 : COST.drawing) +
     (item.audioKey === null && context.area === 'understanding' ? COST.syntheticVoice : 0) +

@@ -70,6 +70,21 @@ test('a free tag does not count what only shares its letters', () => {
   expect(countMaterial('Autofahren', seed.index).total).toBeGreaterThan(20);
 });
 
+test('a set without a usable interest is mostly words, and says that it is filled up', () => {
+  for (const { items, fillUpCount } of programmeFor('moderate', ['Politik'])) {
+    expect(fillUpCount).toBeGreaterThan(items.length / 2);
+  }
+});
+
+test.each(['a', 'b', 'c', 'd'])('patient %s is proposed no odd or twin words', id => {
+  const plain = [[], ['Garten'], ['Fußball']].flatMap(tags => programmeFor('severe', tags, id));
+  const odd = ['Bier', 'Blut', 'Möhren'];
+  expect(plain.flatMap(textsOf).filter(text => odd.includes(text))).toEqual([]);
+  for (const set of programmeFor('moderate', ['Angeln'], id)) {
+    expect(textsOf(set).filter(text => /^angeln?$/i.test(text))).toHaveLength(1);
+  }
+});
+
 test('Mama is easier to say than Dose, Dose than Paket, and Paket than Strumpf', () => {
   const efforts = ['Mama', 'Dose', 'Paket', 'Strumpf'].map(text =>
     articulationEffort(seed.word(text)),
