@@ -3,6 +3,7 @@ import { matchesOfInterest, type InterestMatches } from '../library/interestMatc
 import type { ItemIndex } from '../library/itemIndex';
 import { foldQuickly, isOwn } from '../library/names';
 import { INTERESTS } from '../model/interests';
+import type { Item } from '../model/item';
 
 export interface Topic {
   interest: string;
@@ -22,7 +23,7 @@ const PASTIMES: Partial<Record<(typeof INTERESTS)[number], RegExp>> = {
   Landleben: /\blandwirt/,
 };
 
-const FURTHER = { sameGroup: 2, otherGroup: 4 };
+const FURTHER = { near: 2, far: 5 };
 
 /** The library interest around a free tag: Tiere for "Hunde", with the other pets nearest. */
 function findWiderTopic(tag: string, index: ItemIndex): Topic | null {
@@ -36,13 +37,19 @@ function findWiderTopic(tag: string, index: ItemIndex): Topic | null {
   if (interest === undefined) {
     return null;
   }
-  const groups = new Set(words.map(word => word.subcategory));
+  const isNear = (item: Item): boolean =>
+    words.length === 0 ||
+    words.some(
+      word =>
+        word.subcategory === item.subcategory ||
+        word.tags.some(other => other !== interest && item.tags.includes(other)),
+    );
   return {
     interest,
     matches: new Map(
       [...matchesOfInterest(interest, index)].map(([item, looseness]) => [
         item,
-        looseness + (groups.has(item.subcategory) ? FURTHER.sameGroup : FURTHER.otherGroup),
+        looseness + (isNear(item) ? FURTHER.near : FURTHER.far),
       ]),
     ),
   };

@@ -5,6 +5,7 @@ import type { ItemIndex } from '../../../domain/library/itemIndex';
 import { itemLabel } from '../../../domain/model/item';
 import type { Patient } from '../../../domain/model/patient';
 import { uncoveredInterests } from '../../../domain/proposals/reasons';
+import { topicsOf } from '../../../domain/proposals/topics';
 import { lonePhotos, mediaGaps } from '../../../domain/sets/gaps';
 import { Notice } from '../common/Notice';
 
@@ -24,6 +25,9 @@ export function ProgrammeWarnings({
     sets.flatMap(set => set.itemIds),
     index,
   );
+  const wider = topicsOf(patient.interests, index)
+    .map(({ interest }) => interest)
+    .filter(interest => !patient.interests.includes(interest));
   const photos = [...new Set(sets.flatMap(set => lonePhotos(set, index)))].map(itemLabel);
   return (
     <>
@@ -31,6 +35,11 @@ export function ProgrammeWarnings({
         <Notice
           tone="caution"
           text={t('therapist.programme.uncovered', { interests: interests.join(', ') })}
+        />
+      )}
+      {wider.length > 0 && (
+        <Notice
+          text={t('therapist.programme.widened', { interests: [...new Set(wider)].join(', ') })}
         />
       )}
       {photos.length > 0 && (

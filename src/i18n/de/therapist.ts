@@ -52,6 +52,7 @@ export const therapist = {
     filledUp: 'Mit Alltagsmaterial aufgefüllt: {{count}}',
     uncovered:
       'Nichts im Vorschlag passt zu: {{interests}}. Dafür können Sie eigenes Material anlegen.',
+    widened: 'Ergänzt aus verwandten Interessen: {{interests}}.',
     show: '{{area}} ansehen',
     hide: '{{area}} zuklappen',
     swap: '{{text}} tauschen',
