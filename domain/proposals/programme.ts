@@ -1,9 +1,10 @@
-import type { ItemIndex } from '../library/itemIndex';
+import { itemsWithIds, type ItemIndex } from '../library/itemIndex';
 import type { Item } from '../model/item';
 import type { Severity } from '../model/patient';
-import { AREAS, type Area } from '../model/practiceSet';
+import { AREAS, type Area, type PracticeSet } from '../model/practiceSet';
 import { defaultDifficulty, defaultDistractors } from '../sets/defaults';
 import { proposeItems } from './propose';
+import { standingOf } from './reasons';
 import type { Bias } from './selection';
 import type { ItemHistory, Proposal, ProposalPatient } from './types';
 
@@ -42,11 +43,15 @@ function overlapBias(earlier: ReadonlySet<Item>, wanted: number): Bias {
 /** Speaking is the most particular about its words, so the other areas follow it. */
 const PLANNING_ORDER: Area[] = ['speaking', 'understanding', 'writing', 'reading'];
 
-/** The starter programme: one set per area, in the order of AREAS, at the severity's defaults. */
+/**
+ * The starter programme: one set per area, in the order of AREAS, at the severity's defaults.
+ * Of what the patient's assigned sets hold in an area, only missed items are proposed again.
+ */
 export function proposeProgramme(
   patient: ProposalPatient & { severity: Severity },
   index: ItemIndex,
   history?: ItemHistory,
+  existing: readonly Pick<PracticeSet, 'area' | 'status' | 'itemIds'>[] = [],
 ): ProposedSet[] {
   const { severity } = patient;
   const earlier = new Set<Item>();
@@ -54,7 +59,15 @@ export function proposeProgramme(
     const difficulty = defaultDifficulty(severity, area);
     const size = defaultSetSize(severity, area);
     const bias = overlapBias(earlier, size * SHARED_WORDS[severity]);
-    const proposal = proposeItems({ patient, area, difficulty, history }, size, index, bias);
+    const context = { patient, area, difficulty, history };
+    const assigned = existing.filter(set => set.area === area && set.status === 'assigned');
+    const rejectedIds = itemsWithIds(
+      index,
+      assigned.flatMap(set => set.itemIds),
+    )
+      .filter(item => standingOf(item, context) !== 'missed')
+      .map(item => item.id);
+    const proposal = proposeItems({ ...context, rejectedIds }, size, index, bias);
     proposal.items.forEach(({ item }) => earlier.add(item));
     return { ...proposal, area, difficulty, distractors: defaultDistractors(severity) };
   }).sort((a, b) => AREAS.indexOf(a.area) - AREAS.indexOf(b.area));

@@ -111,6 +111,25 @@ test('results bring back a missed item and rest a mastered one', () => {
   expect(items.map(({ item }) => item)).not.toContain(mastered);
 });
 
+test('a second programme repeats only what was missed in the assigned one', () => {
+  const patient = {
+    id: 'patient',
+    severity: 'severe',
+    interests: ['Garten'],
+    apraxia: false,
+  } as const;
+  const idsOf = ({ items }: Proposal): string[] => items.map(({ item }) => item.id);
+  const itemIds = idsOf(proposeProgramme(patient, seed.index)[0]);
+  const [second] = proposeProgramme(
+    patient,
+    seed.index,
+    { understanding: { [itemIds[0]]: [false] } },
+    [{ area: 'understanding', status: 'assigned', itemIds }],
+  );
+  expect(second.items).toHaveLength(itemIds.length);
+  expect(idsOf(second).filter(id => itemIds.includes(id))).toEqual([itemIds[0]]);
+});
+
 test.each(['Käse', 'KAESE', ' käs'])('searching "%s" finds Käse first', query => {
   expect(searchItems({ query, patientId: null }, seed.index)[0].text).toBe('Käse');
 });

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as randomUuid } from 'uuid';
@@ -9,7 +9,7 @@ import type { PracticeSet, SetStatus } from '../../../domain/model/practiceSet';
 import { proposeProgramme, type ProposedSet } from '../../../domain/proposals/programme';
 import { proposeSwap } from '../../../domain/proposals/propose';
 import type { ItemHistory, ProposedItem } from '../../../domain/proposals/types';
-import { changeSet, createSet, patientSetsQuery } from '../../services/sets';
+import { changeSet, createSet } from '../../services/sets';
 
 export interface PlannedSet extends Omit<ProposedSet, 'fillUpCount'> {
   /** Made here, so that accepting again after a failure adds nothing twice. */
@@ -24,6 +24,8 @@ export interface ProgrammeSource {
   patient: Patient;
   index: ItemIndex;
   history: ItemHistory;
+  /** The patient's sets as the server has them. */
+  stored: PracticeSet[];
 }
 
 export interface Programme {
@@ -40,10 +42,10 @@ export interface Programme {
   failure: unknown;
 }
 
-export function useProgramme({ patient, index, history }: ProgrammeSource): Programme {
+export function useProgramme({ patient, index, history, stored }: ProgrammeSource): Programme {
   const { t } = useTranslation();
   const [sets, setSets] = useState(() =>
-    proposeProgramme(patient, index, history).map((set): PlannedSet => ({
+    proposeProgramme(patient, index, history, stored).map((set): PlannedSet => ({
       ...set,
       id: randomUuid(),
       included: true,
@@ -54,15 +56,11 @@ export function useProgramme({ patient, index, history }: ProgrammeSource): Prog
   const [swapFoundNothing, setSwapFoundNothing] = useState(false);
   // A request that failed may still have arrived.
   const [sentIds] = useState(() => new Set<string>());
-  const { data: stored } = useQuery({
-    ...patientSetsQuery(patient.id),
-    enabled: sets.some(set => set.movedToBuilder),
-  });
   const saving = useMutation({ mutationFn: (work: () => Promise<void>) => work() });
   const topic = patient.interests.slice(0, 2).join(', ') || t('therapist.programme.everyday');
 
   const builderCopyOf: Programme['builderCopyOf'] = set =>
-    set.movedToBuilder ? stored?.find(({ id }) => id === set.id) : undefined;
+    set.movedToBuilder ? stored.find(({ id }) => id === set.id) : undefined;
 
   function change({ id }: PlannedSet, changes: Partial<PlannedSet>): void {
     setSwapFoundNothing(false);

@@ -6,6 +6,7 @@ import type { TherapistScreenProps } from '../../navigation/routes';
 import { itemHistoryQuery } from '../../services/itemHistory';
 import { itemIndexQuery } from '../../services/items';
 import { freshInviteQuery } from '../../services/patients';
+import { patientSetsQuery } from '../../services/sets';
 
 export function StarterProgrammeScreen({
   navigation,
@@ -14,6 +15,7 @@ export function StarterProgrammeScreen({
   const { patientId } = route.params;
   const index = useQuery(itemIndexQuery);
   const history = useQuery({ ...itemHistoryQuery(patientId), gcTime: 0 });
+  const sets = useQuery(patientSetsQuery(patientId));
   const { data: invite } = useQuery(freshInviteQuery(patientId));
   // A new patient's code has not been shown yet.
   const goOn = (): void =>
@@ -21,14 +23,16 @@ export function StarterProgrammeScreen({
       ? navigation.replace('Invite', { patientId })
       : navigation.popTo('PatientDetail', { patientId });
   return (
-    <WithPatient patientId={patientId} needs={[index, history]}>
+    <WithPatient patientId={patientId} needs={[index, history, sets]}>
       {patient =>
         index.data &&
-        history.data && (
+        history.data &&
+        sets.data && (
           <ProgrammeEditor
             patient={patient}
             index={index.data}
             history={history.data}
+            stored={sets.data}
             onDone={goOn}
           />
         )
