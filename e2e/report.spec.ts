@@ -30,6 +30,39 @@ test('acceptance 9', async ({ server, therapist, openAsTherapist }) => {
   await expect(page.getByText('Vorschlag: Stufe erhöhen')).toBeHidden();
 });
 
+test("a raised set keeps its place, and its chart names each round's level", async ({
+  server,
+  therapist,
+  openAsTherapist,
+}) => {
+  const patient = await therapist.addPatient({ severity: 'moderate' });
+  await therapist.assign(patient, ['Apfel', 'Birne'], { area: 'reading', name: 'Obst' });
+  await therapist.assign(patient, ['Hund', 'Katze'], { area: 'reading', name: 'Tiere' });
+  const device = await server.redeem(patient.inviteCode);
+  async function playBoth(skill: number, hoursAgo: number): Promise<void> {
+    for (const set of (await device.ok('GET', '/sets?since=')).sets) {
+      const round = simulateRound(set, skill, Date.now() - hoursAgo * HOUR, seededRandom('level'));
+      await device.ok('POST', '/sessions/sync', round);
+    }
+  }
+  await playBoth(1, 3);
+  await playBoth(1, 2);
+
+  const page = await openAsTherapist(`/app/bericht/${patient.id}`);
+  const names = page.getByRole('heading', { name: /^(Obst|Tiere)$/ });
+  await expect(names).toHaveCount(2);
+  const order = await names.allInnerTexts();
+  await button(page, 'Schwerer').first().click();
+  await expect(page.getByText('Das Set hat jetzt Stufe 4.')).toBeVisible();
+  await expect(names).toHaveText(order);
+
+  await playBoth(0, 1);
+  await page.reload();
+  await expect(
+    page.getByRole('img', { name: /^Stufe 3: 100 %, Stufe 3: 100 %, Stufe 4: \d+ %$/ }),
+  ).toHaveCount(1);
+});
+
 test('the demo has three sample patients, and a new device shows the history', async ({
   newDevice,
 }) => {

@@ -58,7 +58,10 @@ async function readOptionCounts(db: Db, rounds: SessionDigest[]): Promise<number
 
 async function reportOnSet(db: Db, set: PracticeSet): Promise<SetReport> {
   const { id, name, area, difficulty, status } = set;
-  const rounds = (await readRounds(db, set, MOST_ROUNDS)).map(sessionTally);
+  const rounds = (await readRounds(db, set, MOST_ROUNDS)).map(round => ({
+    ...sessionTally(round),
+    difficulty: round.difficulty,
+  }));
   const pooled = await readRounds(db, set, POOLED_SESSIONS, difficulty);
   return {
     id,

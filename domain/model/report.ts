@@ -16,7 +16,7 @@ export interface SetAdvice {
 export interface SetReport
   extends SetAdvice, Pick<PracticeSet, 'id' | 'name' | 'area' | 'difficulty' | 'status'> {
   /** Its latest finished sessions, without repeats of mistakes, oldest first. */
-  rounds: Tally[];
+  rounds: (Tally & Pick<SessionDigest, 'difficulty'>)[];
 }
 
 /** Counted over an item's latest attempts, in whichever area. */

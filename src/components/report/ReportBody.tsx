@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PatientReport } from '../../../domain/model/report';
@@ -48,11 +48,13 @@ export function ReportBody({ report, pseudonym, today }: ReportBodyProps): React
         description: t('progress.weekValue', { week: tick, value: t('common.stars', { count }) }),
       };
     });
+  // Decided once: after "Schwerer", no other set may slide under the finger.
+  const [leadingIds] = useState(() => report.sets.filter(set => set.suggestion).map(set => set.id));
   const sets = report.sets
     .filter(
       ({ status, rounds }) => status === 'assigned' || (status === 'draft' && rounds.length > 0),
     )
-    .sort((a, b) => Number(b.suggestion !== null) - Number(a.suggestion !== null));
+    .sort((a, b) => Number(leadingIds.includes(b.id)) - Number(leadingIds.includes(a.id)));
 
   return (
     <View id="printable" style={styles.body}>

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HIGHEST_LEVEL, LOWEST_LEVEL } from '../../../domain/model/practiceSet';
+import { HIGHEST_LEVEL, isPictureChoice, LOWEST_LEVEL } from '../../../domain/model/practiceSet';
 import type { SetReport } from '../../../domain/model/report';
 import { percentOf } from '../../../domain/progress/tally';
 import { changeSet } from '../../services/sets';
@@ -33,13 +33,14 @@ export function SetResult({
     mutationFn: (by: number) => changeSet(id, { difficulty: difficulty + by }),
   });
   const suggested = SHIFTS.find(({ way }) => way === suggestion);
-  const bars = rounds.map((tally, index) => {
-    const value = percentOf(tally, 'scored');
+  const atLimit = isPictureChoice(area) ? 'atLimitWithPictures' : 'atLimit';
+  const bars = rounds.map(round => {
+    const value = percentOf(round, 'scored');
     return {
-      tick: `${index + 1}.`,
+      tick: String(round.difficulty),
       value,
       description: t('report.roundValue', {
-        round: index + 1,
+        level: round.difficulty,
         value: t('progress.percent', { percent: value ?? 0 }),
       }),
     };
@@ -53,7 +54,7 @@ export function SetResult({
         <Notice
           icon={suggested.icon}
           text={t(
-            `report.${difficulty === suggested.limit ? 'atLimit' : 'suggestion'}.${suggested.way}`,
+            `report.${difficulty === suggested.limit ? atLimit : 'suggestion'}.${suggested.way}`,
           )}
         />
       )}
@@ -70,6 +71,7 @@ export function SetResult({
       {basis && (
         <AppText>
           {t('report.basis', {
+            level: difficulty,
             scored: basis.scored,
             attempts: basis.attempts,
             percent: percentOf(basis, 'scored') ?? 0,
@@ -92,6 +94,7 @@ export function SetResult({
           />
         ))}
       </Row>
+      {shift.isSuccess && <Notice icon="check" text={t('report.shifted', { level: difficulty })} />}
     </Card>
   );
 }

@@ -25,19 +25,24 @@ export const report = {
   },
   selfRated: '{{area}} (selbst bewertet)',
   setFacts: '{{area}} · Stufe {{level}}',
-  roundsCaption: 'Wertung in %, letzte Durchgänge',
+  roundsCaption: 'Letzte Durchgänge: oben Wertung in\u00A0%, unten Stufe',
   scoreNote:
     'In der Wertung eines Sets zählt ein zweiter Versuch nicht, wenn nur eine Möglichkeit übrig war.',
-  roundValue: 'Durchgang {{round}}: {{value}}',
+  roundValue: 'Stufe {{level}}: {{value}}',
   noRounds: 'Noch kein ganzer Durchgang.',
   basis:
-    'Letzte zwei Durchgänge: {{scored}} von {{attempts}} ({{percent}} %), sofort und ohne Hilfe {{unaided}} %.',
+    'Die letzten zwei auf Stufe {{level}}: {{scored}} von {{attempts}} ({{percent}}\u00A0%), sofort und ohne Hilfe {{unaided}}\u00A0%.',
   atChance: 'Die ersten Versuche sind nicht besser als geraten.',
   suggestion: { raise: 'Vorschlag: Stufe erhöhen', lower: 'Vorschlag: Stufe senken' },
   atLimit: {
+    raise: 'Höchste Stufe. Wählen Sie schwereres Material.',
+    lower: 'Niedrigste Stufe. Wählen Sie vertrauteres Material.',
+  },
+  atLimitWithPictures: {
     raise: 'Höchste Stufe. Wählen Sie schwereres Material oder mehr Bilder.',
     lower: 'Niedrigste Stufe. Wählen Sie vertrauteres Material oder weniger Bilder.',
   },
+  shifted: 'Das Set hat jetzt Stufe {{level}}.',
   raise: 'Schwerer',
   lower: 'Leichter',
   missed: 'Häufige Fehler',
