@@ -12,6 +12,9 @@ const LIST_MARK =
   /^(?:[\s\p{S}\p{Co}•◦‣⁃·*§–—-]+|\(?\d+[.)]+(?!\d)|\d+ [–-] |\(?[a-z][.)]\s|o\s|\[[ x]?\])+/u;
 const QUOTED = /^["„“”‚‘'«»‹›]+([^"„“”«»]*?)["„“”‘’'«»‹›]*$/;
 const LONE_ARTICLE = /^(der|die|das)$/i;
+/** As a dictionary gives it: "die Birne, -n". */
+const PLURAL_ENDING = /, *[-–](e|n|en|nen|er|s|se)?(?= *(,|$))/g;
+const WORD_GAP = / [-–—/·•] /;
 const SENTENCE_END = /[.!?…]$/;
 
 function tidy(text: string): string {
@@ -20,6 +23,8 @@ function tidy(text: string): string {
     .replace(QUOTED, '$1')
     .replace(/^([^"„“»«]*)["“”«»]$/, '$1')
     .replace(/^(.+?)\s*\((der|die|das)\)$/i, '$2 $1')
+    .replace(/^(der|die|das)\.$/i, '$1')
+    .replace(PLURAL_ENDING, '')
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -58,6 +63,12 @@ function bodyRows(lines: string[]): string[][] {
 
 export function isSingleWord(text: string): boolean {
   return !withoutArticle(text).includes(' ');
+}
+
+/** Parts a row of single words, such as the minimal pair "Hose - Dose". */
+function splitAtGaps(cell: string, isKnown: (text: string) => boolean): string[] {
+  const parts = cell.split(WORD_GAP).map(tidy);
+  return parts.every(isSingleWord) && !isKnown(tidy(cell)) ? parts : [tidy(cell)];
 }
 
 const MOST_COMMAS_IN_PHRASE = 3;
@@ -108,7 +119,7 @@ export function listEntries(pasted: string, isKnown: (text: string) => boolean):
   return bodyRows(lines).flatMap(cells =>
     withArticlesJoined(
       cells
-        .map(tidy)
+        .flatMap(cell => splitAtGaps(cell, isKnown))
         .flatMap(cell => (isKnown(cell) ? cell : splitAtCommas(withoutLabel(cell), isKnown)))
         .filter(piece => /\p{L}/u.test(piece) && !/^(o|[a-z][.)])$/.test(piece)),
     ),

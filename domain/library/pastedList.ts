@@ -44,6 +44,8 @@ const itemsByName = derived((index: ItemIndex) =>
 );
 
 const SHORTEST_SENTENCE = 4;
+/** Worksheets write Ba-na-ne. */
+const SYLLABLE_MARK = /[-·]/g;
 
 export function toNewText(entry: string): NewText {
   if (isSingleWord(entry)) {
@@ -58,7 +60,8 @@ function findKnown(entry: string, patientId: string | null, index: ItemIndex): I
   const { text, article } = toNewText(entry);
   const preference = (item: Item): number =>
     Number(item.text === text) * 4 + Number(item.photoKey !== null) * 2 + Number(isOwn(item));
-  return [...new Set([foldText(entry), foldText(withoutArticle(entry))])]
+  const bare = withoutArticle(entry);
+  return [...new Set([entry, bare, bare.replace(SYLLABLE_MARK, '')].map(foldText))]
     .flatMap(name => itemsByName(index).get(name) ?? [])
     .filter(item => isVisibleTo(patientId, item))
     // Another article makes another word: der Leiter, die Leiter.

@@ -155,6 +155,9 @@ test('filters narrow together', () => {
 test.each([
   'Apfel\nKäse\nBello',
   'apfel, KAESE; Bello',
+  'Ap-fel - Kä-se / Bello',
+  'der Apfel, -\nder Käse, -s\nBello',
+  'Artikel,Wort\nder.,Apfel.\nder.,Käse.\n,Bello.',
   'Nr.;Artikel;Wort;Thema\n1;der;Ａｐｆｅｌ;Obst\n2;der;Käse.;Essen\n3;;Ｂｅｌｌｏ;Tiere',
   '\uFEFFWort\r\n\r\n"Apfel"\t\r\nKa\u0308se \r\nBello\r\nApfel\r\n',
   'Wortliste:\n1. der Apfel\n• Käse\n- Bello',

@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { PASTE_LIMITS, readPastedList, type PastedEntry } from '../../../domain/library/pastedList';
-import { itemLabel } from '../../../domain/model/item';
 import { ownItemSchema } from '../../../domain/schemas/item';
 import { createOwnItem } from '../../services/items';
 import { ActionButton } from '../common/ActionButton';
@@ -53,9 +52,12 @@ export function PasteDialog({
     mutationFn: () => Promise.all(entries.map(itemIdOf)),
     onSuccess: onAdd,
   });
+  const hasPicture = (entry: PastedEntry): boolean =>
+    entry.kind === 'known' && entry.item.photoKey !== null;
+  const textOf = (entry: PastedEntry): string => (entry.kind === 'known' ? entry.item : entry).text;
   const groups = {
-    known: entries.flatMap(entry => (entry.kind === 'known' ? itemLabel(entry.item) : [])),
-    fresh: entries.flatMap(entry => (entry.kind === 'new' ? entry.text : [])),
+    known: entries.filter(hasPicture).map(textOf),
+    waiting: entries.filter(entry => !hasPicture(entry)).map(textOf),
     duplicates,
     overflow,
   };
@@ -71,7 +73,7 @@ export function PasteDialog({
         value={text}
         onChangeText={onChangeText}
       />
-      {(['known', 'fresh', 'duplicates', 'overflow'] as const)
+      {(['known', 'waiting', 'duplicates', 'overflow'] as const)
         .filter(group => groups[group].length > 0)
         .map(group => (
           <AppText key={group}>

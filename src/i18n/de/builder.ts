@@ -148,7 +148,7 @@ export const builder = {
     label: 'Wörter',
     hint: 'Ein Wort je Zeile, oder mit Komma oder Semikolon getrennt.',
     known: 'Gefunden: {{words}}',
-    fresh: 'Neu, warten auf ein Bild: {{words}}',
+    waiting: 'Noch ohne Bild: {{words}}',
     duplicates: 'Doppelt: {{words}}',
     overflow: 'Kein Platz mehr im Set: {{words}}',
     listTooLong: 'Die Liste ist zu lang. Bitte fügen Sie höchstens {{list}} Zeichen ein.',
