@@ -9,6 +9,7 @@ import {
   proposeProgramme,
   type ProposedSet,
 } from '../../domain/proposals/programme';
+import { fittingItems, withFittingFirst } from '../../domain/proposals/gridOrder';
 import { proposeItems } from '../../domain/proposals/propose';
 import { uncoveredInterests } from '../../domain/proposals/reasons';
 import type { Proposal } from '../../domain/proposals/types';
@@ -132,6 +133,19 @@ test('a second programme repeats only what was missed in the assigned one', () =
 
 test.each(['Käse', 'KAESE', ' käs'])('searching "%s" finds Käse first', query => {
   expect(searchItems({ query, patientId: null }, seed.index)[0].text).toBe('Käse');
+});
+
+test("the grid opens with the patient's interest at the set's level, and loses nothing", () => {
+  const patient = { id: 'patient', interests: ['Garten'], apraxia: false };
+  const all = searchItems({ patientId: patient.id }, seed.index);
+  const grid = withFittingFirst(
+    all,
+    fittingItems({ patient, area: 'speaking', difficulty: 1 }, seed.index),
+  );
+  expect([grid.length, new Set(grid).size]).toEqual([all.length, all.length]);
+  expect(
+    grid.slice(0, 12).filter(item => !item.tags.includes('Garten') || item.syllables > 2),
+  ).toEqual([]);
 });
 
 test('filters narrow together', () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { searchItems, type ItemFilters } from '../../../domain/library/search';
 import type { Item } from '../../../domain/model/item';
+import { fittingItems, withFittingFirst } from '../../../domain/proposals/gridOrder';
 import { usePageSize } from '../../hooks/usePageSize';
 import { space } from '../../theme';
 import { ActionButton } from '../common/ActionButton';
@@ -38,10 +39,16 @@ export function LibraryPane({
   const [filters, setFilters] = useState<ItemFilters>({});
   const [isFiltering, setIsFiltering] = useState(false);
   const list = useRef<FlatList<Item[]>>(null);
-  const found = useMemo(
-    () => searchItems({ ...filters, query, patientId: patient.id }, index),
-    [filters, query, patient.id, index],
+  const { area, difficulty } = draft;
+  // Neither the set's items nor late results count here, so that no tile moves under the finger.
+  const fitting = useMemo(
+    () => fittingItems({ patient, area, difficulty }, index),
+    [patient, area, difficulty, index],
   );
+  const found = useMemo(() => {
+    const items = searchItems({ ...filters, query, patientId: patient.id }, index);
+    return query.trim() === '' ? withFittingFirst(items, fitting) : items;
+  }, [filters, query, patient.id, index, fitting]);
   const rows = useMemo(() => gridRows(found, width, fontScale), [found, width, fontScale]);
   const isFiltered = Object.values(filters).some(Boolean);
 

@@ -1,0 +1,23 @@
+import type { ItemIndex } from '../library/itemIndex';
+import { ITEM_TYPES, type Item } from '../model/item';
+import { shortlistFor, type Option } from './shortlist';
+import type { ProposalContext, ReasonSource } from './types';
+
+const SOURCE_ORDER: ReasonSource[] = ['own', 'missed', 'interest', 'everyday'];
+
+/** What suits this patient, area and level, the most fitting first. */
+export function fittingItems(context: ProposalContext, index: ItemIndex): Set<Item> {
+  const rank = ({ source, item }: Option): number =>
+    SOURCE_ORDER.indexOf(source) * ITEM_TYPES.length + ITEM_TYPES.indexOf(item.type);
+  const options = shortlistFor(context, index).sort((a, b) => rank(a) - rank(b) || a.cost - b.cost);
+  return new Set(options.map(({ item }) => item));
+}
+
+/** The builder's grid without a query: the rest follows in its own order. */
+export function withFittingFirst(found: readonly Item[], fitting: ReadonlySet<Item>): Item[] {
+  const shown = new Set(found);
+  return [
+    ...[...fitting].filter(item => shown.has(item)),
+    ...found.filter(item => !fitting.has(item)),
+  ];
+}
