@@ -190,7 +190,10 @@ test('pasted words wait for a picture and stay with their patient', async ({
 }) => {
   const patient = await therapist.addPatient();
   const other = await therapist.addPatient({ pseudonym: 'Frau M', severity: 'mild' });
-  const set = await therapist.assign(patient, ['Apfel'], { area: 'speaking' });
+  const set = await therapist.assign(patient, ['Apfel'], {
+    area: 'speaking',
+    name: 'Sprechen: Karls Hof',
+  });
   const page = await openAsTherapist(pathOf(patient, set));
   await more(page, 'Wortliste einfügen');
   await page.getByLabel('Wörter').fill('hund; Bello,\r\nApfel\r\n');
@@ -200,6 +203,7 @@ test('pasted words wait for a picture and stay with their patient', async ({
 
   await more(page, 'Set kopieren');
   await radio(page, 'Schreiben').click();
+  await expect(page.getByLabel('Name')).toHaveValue('Schreiben: Karls Hof');
   await radio(page, 'Frau M').click();
   await expect(page.getByText('Bello: Gehört zu einem anderen Patienten')).toBeVisible();
   await button(page, 'Kopie anlegen').click();
@@ -214,7 +218,14 @@ test('pasted words wait for a picture and stay with their patient', async ({
     1,
   ]);
   expect(await setsOf(therapist, other)).toMatchObject([
-    { area: 'writing', difficulty: 4, status: 'draft', itemIds: saved.itemIds, waitingItemIds: [] },
+    {
+      name: 'Essen',
+      area: 'writing',
+      difficulty: 4,
+      status: 'draft',
+      itemIds: saved.itemIds,
+      waitingItemIds: [],
+    },
   ]);
 
   await page.goto(new URL(pathOf(patient, set), page.url()).href);

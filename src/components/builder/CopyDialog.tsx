@@ -2,8 +2,11 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
+import { groupedBy } from '../../../domain/library/derived';
+import { LIMITS } from '../../../domain/limits';
 import { itemLabel } from '../../../domain/model/item';
 import type { PracticeSet } from '../../../domain/model/practiceSet';
+import { toDraft } from '../../../domain/sets/draft';
 import { duplicateSet } from '../../../domain/sets/editing';
 import { useToday } from '../../hooks/useToday';
 import { patientsQuery } from '../../services/patients';
@@ -15,7 +18,9 @@ import { Dialog } from '../common/Dialog';
 import { FailureNotice } from '../common/FailureNotice';
 import { Loaded } from '../common/Loaded';
 import { Notice } from '../common/Notice';
+import { TextField } from '../common/TextField';
 import { AreaChips } from './AreaChips';
+import { setNameSchema } from './SettingsDialog';
 import type { SetEditor } from './useSetEditor';
 
 interface CopyDialogProps {
@@ -30,15 +35,27 @@ export function CopyDialog({ editor, onOpenCopy, onClose }: CopyDialogProps): Re
   const [area, setArea] = useState(editor.draft.area);
   const [patientId, setPatientId] = useState(editor.patient.id);
   const [id] = useState(() => newId());
-  const { pseudonym, severity } =
-    patients.data?.find(({ id: one }) => one === patientId) ?? editor.patient;
+  const [typedName, setTypedName] = useState<string | null>(null);
+  const receiver = patients.data?.find(({ id: one }) => one === patientId) ?? editor.patient;
+  const { pseudonym, severity } = receiver;
   const newSeverity = severity === editor.patient.severity ? undefined : severity;
   const { copy, leftOut } = duplicateSet(
     { ...editor.set, itemIds: editor.draft.ids },
     { area, patientId, newSeverity },
     editor.index,
   );
-  const copying = useMutation({ mutationFn: () => createSet({ ...copy, id }) });
+  // The patient sees the name, and another patient's may be as private as their photos.
+  const offeredName =
+    patientId === editor.patient.id
+      ? copy.name.replace(t(`areas.${editor.draft.area}`), t(`areas.${area}`))
+      : toDraft(
+          null,
+          { ids: copy.itemIds },
+          { patient: receiver, index: editor.index, plainName: t('builder.everyday') },
+        ).name;
+  const name = typedName ?? offeredName;
+  const hasName = setNameSchema.isValidSync({ name });
+  const copying = useMutation({ mutationFn: () => createSet({ ...copy, id, name }) });
   const title = t('builder.copy.title');
 
   if (copying.isSuccess) {
@@ -65,14 +82,24 @@ export function CopyDialog({ editor, onOpenCopy, onClose }: CopyDialogProps): Re
           />
         )}
       </Loaded>
-      {newSeverity && <Notice text={t('builder.copy.otherSeverity')} />}
+      <TextField
+        label={t('builder.settings.name')}
+        value={name}
+        error={
+          hasName ? undefined : t('builder.settings.nameError', { most: LIMITS.setNameLength })
+        }
+        onChangeText={setTypedName}
+      />
+      {newSeverity && <Notice text={t('builder.copy.otherSeverity', { level: copy.difficulty })} />}
       {leftOut.length > 0 && (
         <Notice tone="caution" text={t('builder.copy.leftOut')}>
-          {leftOut.map(({ item, reason }) => (
-            <AppText key={item.id}>
-              {itemLabel(item)}: {t(`builder.obstacles.${reason}`)}
-            </AppText>
-          ))}
+          {[...groupedBy(leftOut, ({ reason }) => [t(`builder.obstacles.${reason}`)])].map(
+            ([reason, entries]) => (
+              <AppText key={reason}>
+                {entries.map(({ item }) => itemLabel(item)).join(', ')}: {reason}
+              </AppText>
+            ),
+          )}
         </Notice>
       )}
       {copy.itemIds.length === 0 && <Notice tone="error" text={t('builder.copy.nothingLeft')} />}
@@ -80,7 +107,7 @@ export function CopyDialog({ editor, onOpenCopy, onClose }: CopyDialogProps): Re
       <ActionButton
         label={t('builder.copy.create')}
         icon="content-copy"
-        disabled={copy.itemIds.length === 0}
+        disabled={copy.itemIds.length === 0 || !hasName}
         busy={copying.isPending}
         onPress={() => copying.mutate()}
       />

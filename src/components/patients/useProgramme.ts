@@ -8,6 +8,7 @@ import type { Patient } from '../../../domain/model/patient';
 import type { PracticeSet, SetStatus } from '../../../domain/model/practiceSet';
 import { proposeProgramme, type ProposedSet } from '../../../domain/proposals/programme';
 import { proposeSwap } from '../../../domain/proposals/propose';
+import { topicsOf } from '../../../domain/proposals/topics';
 import type { ItemHistory, ProposedItem } from '../../../domain/proposals/types';
 import { changeSet, createSet } from '../../services/sets';
 
@@ -57,7 +58,6 @@ export function useProgramme({ patient, index, history, stored }: ProgrammeSourc
   // A request that failed may still have arrived.
   const [sentIds] = useState(() => new Set<string>());
   const saving = useMutation({ mutationFn: (work: () => Promise<void>) => work() });
-  const topic = patient.interests.slice(0, 2).join(', ') || t('therapist.programme.everyday');
 
   const builderCopyOf: Programme['builderCopyOf'] = set =>
     set.movedToBuilder ? stored.find(({ id }) => id === set.id) : undefined;
@@ -74,6 +74,10 @@ export function useProgramme({ patient, index, history, stored }: ProgrammeSourc
       await changeSet(id, { status });
       return;
     }
+    const served = topicsOf(patient.interests, index)
+      .map(({ interest }) => interest)
+      .filter(interest => items.some(({ reason }) => reason.interest === interest));
+    const topic = [...new Set(served)].slice(0, 2).join(', ') || t('therapist.programme.everyday');
     const name = t('therapist.programme.setName', { area: t(`areas.${area}`), topic });
     await createSet({
       id,

@@ -159,7 +159,7 @@ export const builder = {
     title: 'Set kopieren',
     patient: 'Für',
     leftOut: 'Nicht in der Kopie:',
-    otherSeverity: 'Stufe und Bilderzahl richten sich nach dem anderen Schweregrad.',
+    otherSeverity: 'Anderer Schweregrad: Die Kopie hat Stufe {{level}}.',
     nothingLeft: 'Kein Eintrag lässt sich dort üben.',
     create: 'Kopie anlegen',
     created: 'Die Kopie liegt als Entwurf bei {{pseudonym}}.',
