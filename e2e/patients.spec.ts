@@ -272,4 +272,21 @@ test('one of a hundred patients is found by search; archived sets are folded awa
   await expect(button(page, /^Obst/)).toHaveCount(0);
   await button(page, 'Archiv zeigen (1)').click();
   await expect(button(page, /^Obst/)).toBeVisible();
+
+  await page.goto(new URL('/app/eintrag', page.url()).href);
+  const owners = page.getByRole('radiogroup', { name: 'Für wen?' }).getByRole('radio');
+  await expect(owners).toHaveCount(5);
+  await page.getByLabel('Weitere suchen').fill('zaun');
+  await expect(owners).toHaveText(['Nur Zaunkönig']);
+});
+
+test("another patient's pseudonym is pointed out", async ({ therapist, openAsTherapist }) => {
+  await therapist.addPatient({ pseudonym: 'Frau M' });
+  const { id } = await therapist.addPatient();
+  const page = await openAsTherapist(`/app/stammdaten/${id}`);
+  const warning = page.getByText('Dieses Pseudonym gibt es schon.');
+  await page.getByLabel('Pseudonym').fill('frau m.');
+  await expect(warning).toBeVisible();
+  await page.getByLabel('Pseudonym').fill('Herr K');
+  await expect(warning).toBeHidden();
 });

@@ -13,12 +13,12 @@ import { patientsQuery } from '../../services/patients';
 import { createSet } from '../../services/sets';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
-import { ChoiceChips } from '../common/ChoiceChips';
 import { Dialog } from '../common/Dialog';
 import { FailureNotice } from '../common/FailureNotice';
 import { Loaded } from '../common/Loaded';
 import { Notice } from '../common/Notice';
 import { TextField } from '../common/TextField';
+import { PatientChoice } from '../patients/PatientChoice';
 import { AreaChips } from './AreaChips';
 import { setNameSchema } from './SettingsDialog';
 import type { SetEditor } from './useSetEditor';
@@ -74,7 +74,7 @@ export function CopyDialog({ editor, onOpenCopy, onClose }: CopyDialogProps): Re
       <AreaChips value={area} onChange={setArea} />
       <Loaded query={patients}>
         {all => (
-          <ChoiceChips
+          <PatientChoice
             label={t('builder.copy.patient')}
             choices={all.map(patient => ({ value: patient.id, label: patient.pseudonym }))}
             value={patientId}

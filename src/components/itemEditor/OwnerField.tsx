@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Patient } from '../../../domain/model/patient';
-import { ChoiceChips } from '../common/ChoiceChips';
 import { Notice } from '../common/Notice';
+import { PatientChoice } from '../patients/PatientChoice';
 import type { OwnItemEditing } from './useOwnItemForm';
 
 interface OwnerFieldProps {
@@ -20,7 +20,7 @@ export function OwnerField({
   const hint = t(values.patientId ? 'itemEditor.owner.onlyHint' : 'itemEditor.owner.allHint');
   return (
     <>
-      <ChoiceChips<string | null>
+      <PatientChoice<string | null>
         label={t('itemEditor.owner.label')}
         choices={[
           { value: null, label: t('itemEditor.owner.all') },

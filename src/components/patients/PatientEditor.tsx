@@ -1,14 +1,16 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as randomUuid } from 'uuid';
+import { foldText } from '../../../domain/language/spelling';
 import { LAYOUT_SIDES, SEVERITIES, type Patient } from '../../../domain/model/patient';
 import { patientSchema, type PatientInput } from '../../../domain/schemas/patient';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useTherapistNavigation } from '../../hooks/useTherapistNavigation';
-import { changePatient, createPatient } from '../../services/patients';
+import { useToday } from '../../hooks/useToday';
+import { changePatient, createPatient, patientsQuery } from '../../services/patients';
 import { ActionButton } from '../common/ActionButton';
 import { Card } from '../common/Card';
 import { CheckRow } from '../common/CheckRow';
@@ -39,6 +41,10 @@ export function PatientEditor({ patient }: PatientEditorProps): ReactElement {
     defaultValues,
   });
   const values = watch();
+  const { data: patients = [] } = useQuery(patientsQuery(useToday()));
+  const hasNamesake = patients.some(
+    ({ id, pseudonym }) => id !== values.id && foldText(pseudonym) === foldText(values.pseudonym),
+  );
   const edited = { shouldDirty: true };
   const { question, allowLeaving } = useLeaveGuard(
     formState.isDirty || typedInterest.trim() !== '',
@@ -91,6 +97,7 @@ export function PatientEditor({ patient }: PatientEditorProps): ReactElement {
           autoComplete="off"
           autoCorrect={false}
         />
+        {hasNamesake && <Notice tone="caution" text={t('therapist.form.pseudonymTaken')} />}
         <ChoiceChips
           label={t('therapist.form.severity')}
           choices={SEVERITIES.map(value => ({ value, label: t(`severities.${value}`) }))}

@@ -6,6 +6,7 @@ export const therapist = {
     emptyHint:
       'Aus Interessen und Schweregrad entsteht ein Übungsprogramm. Das dauert eine Minute.',
     search: 'Patienten suchen',
+    searchMore: 'Weitere suchen',
     noMatch: 'Kein Patient mit diesem Pseudonym.',
     neverActive: 'Noch nicht geübt',
     lastActive: 'Zuletzt geübt: {{date}}',
@@ -18,6 +19,7 @@ export const therapist = {
     pseudonym: 'Pseudonym',
     pseudonymHint: 'Kein echter Name, zum Beispiel „Herr K“.',
     pseudonymInvalid: 'Bitte geben Sie ein Pseudonym mit 1 bis 40 Zeichen ein.',
+    pseudonymTaken: 'Dieses Pseudonym gibt es schon. So lassen sich die beiden leicht verwechseln.',
     severity: 'Schweregrad',
     severityHint: {
       severe: '2 Bilder zur Wahl, sehr vertraute Wörter.',
