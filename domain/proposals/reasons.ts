@@ -43,6 +43,7 @@ export function toReason(item: Item, interest: string | null, context: ProposalC
   return {
     source: sourceOf(item, interest !== null, context),
     interest,
+    type: item.type,
     frequencyBand: item.frequencyBand,
     syllables: isWord ? item.syllables : null,
     effort: isWord && ranksByArticulation(context) ? effortClass(effortOf(item)) : null,

@@ -1,4 +1,4 @@
-import type { Item } from '../model/item';
+import type { Item, ItemType } from '../model/item';
 import type { Area } from '../model/practiceSet';
 
 /** Per area and item id, whether each of the last attempts scored, oldest first. */
@@ -30,6 +30,7 @@ export interface Reason {
   source: ReasonSource;
   /** The patient's interest that it serves, whatever the source. */
   interest: string | null;
+  type: ItemType;
   frequencyBand: number;
   /** For words only. */
   syllables: number | null;

@@ -8,6 +8,7 @@ import { isOwn } from '../library/names';
 import type { Item } from '../model/item';
 
 export interface MediaGaps {
+  spokenCount: number;
   /** A synthetic voice speaks these. */
   withoutRecording: Item[];
   withoutVideo: Item[];
@@ -20,6 +21,7 @@ export function mediaGaps(
 ): MediaGaps {
   const spoken = playableItems(set, index).filter(item => item.type !== 'text');
   return {
+    spokenCount: spoken.length,
     withoutRecording: spoken.filter(item => item.audioKey === null),
     withoutVideo: spoken.filter(item => item.videoKey === null),
   };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AREAS, type Area } from '../../../domain/model/practiceSet';
+import { usePageSize } from '../../hooks/usePageSize';
 import { areaLook } from '../../theme';
 import { ChoiceChips } from '../common/ChoiceChips';
 
@@ -11,10 +12,16 @@ interface AreaChipsProps {
 
 export function AreaChips(props: AreaChipsProps): ReactElement {
   const { t } = useTranslation();
+  const { wide } = usePageSize();
   return (
     <ChoiceChips
       label={t('builder.settings.area')}
-      choices={AREAS.map(area => ({ value: area, label: t(`areas.${area}`), ...areaLook[area] }))}
+      choices={AREAS.map(area => ({
+        value: area,
+        label: t(`areas.${area}`),
+        color: areaLook[area].color,
+        icon: wide ? areaLook[area].icon : undefined,
+      }))}
       {...props}
     />
   );

@@ -39,8 +39,8 @@ export function BuilderFooter({
           </View>
           {remark.undo && (
             <ActionButton
-              label={t('builder.undo')}
-              icon="undo"
+              label={t(remark.discards ? 'builder.discard' : 'builder.undo')}
+              icon={remark.discards ? 'delete' : 'undo'}
               tone="soft"
               iconOnly={!wide}
               onPress={remark.undo}

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   pictures: { alignItems: 'stretch' },
   distractor: {
     alignItems: 'center',
+    flexGrow: 1,
     minWidth: 132,
     maxWidth: 260,
     padding: space.s,

@@ -59,6 +59,20 @@ export function ItemDialog({
           onPress={() => actions.move(position, position + 1)}
         />
       </Row>
+      <Row wrap>
+        {(['swap', 'remove'] as const).map(action => (
+          <ActionButton
+            key={action}
+            label={t(`builder.item.${action}`)}
+            tone="soft"
+            style={flex.grow}
+            onPress={() => {
+              actions[action](item);
+              onClose();
+            }}
+          />
+        ))}
+      </Row>
       {obstacle && <Notice tone="caution" text={t(`builder.obstacles.${obstacle}`)} />}
       {item.type === 'text' && <AppText>{item.text}</AppText>}
       {item.questions.map(({ id, prompt, answer }) => (
@@ -85,19 +99,6 @@ export function ItemDialog({
           style={flex.grow}
           onPress={onEdit}
         />
-        {(['swap', 'remove'] as const).map(action => (
-          <ActionButton
-            key={action}
-            label={t(`builder.item.${action}`)}
-            icon={action === 'swap' ? 'autorenew' : 'close'}
-            tone="soft"
-            style={flex.grow}
-            onPress={() => {
-              actions[action](item);
-              onClose();
-            }}
-          />
-        ))}
       </Row>
     </Dialog>
   );

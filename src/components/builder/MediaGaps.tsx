@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { itemLabel } from '../../../domain/model/item';
+import { itemLabel, type Item } from '../../../domain/model/item';
 import { mediaGaps } from '../../../domain/sets/gaps';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
@@ -37,6 +37,7 @@ interface MediaGapsDialogProps {
 export function MediaGapsDialog({ editor, onRecord, onClose }: MediaGapsDialogProps): ReactElement {
   const { t } = useTranslation();
   const gaps = mediaGaps(editor.set, editor.index);
+  const isAll = (items: Item[]): boolean => items.length === gaps.spokenCount;
   return (
     <Dialog title={t('builder.gaps.title')} closeLabel={t('common.close')} onClose={onClose}>
       {(['withoutRecording', 'withoutVideo'] as const)
@@ -44,7 +45,9 @@ export function MediaGapsDialog({ editor, onRecord, onClose }: MediaGapsDialogPr
         .map(gap => (
           <View key={gap}>
             <AppText variant="bold">{t(`builder.gaps.${gap}`)}</AppText>
-            <AppText>{gaps[gap].map(itemLabel).join(' · ')}</AppText>
+            <AppText>
+              {isAll(gaps[gap]) ? t('builder.gaps.all') : gaps[gap].map(itemLabel).join(' · ')}
+            </AppText>
           </View>
         ))}
       <ActionButton label={t('builder.actions.record')} icon="microphone" onPress={onRecord} />

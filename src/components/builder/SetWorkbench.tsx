@@ -102,7 +102,7 @@ export function SetWorkbench({ navigation, ...source }: SetWorkbenchProps): Reac
   }
 
   const openItem = overlay && typeof overlay === 'object' ? index.byId.get(overlay.itemId) : null;
-  const restored = { text: t('builder.restored'), undo: editor.dropEdits };
+  const restored = { text: t('builder.restored'), undo: editor.dropEdits, discards: true };
 
   return (
     <PageFrame

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../domain/limits';
 import { isPictureChoice, LEVELS } from '../../../domain/model/practiceSet';
 import { practiceSetSchema } from '../../../domain/schemas/practiceSet';
-import { ChoiceChips } from '../common/ChoiceChips';
 import { Dialog } from '../common/Dialog';
 import { FormField } from '../common/FormField';
 import { AreaChips } from './AreaChips';
 import { levelText } from './levelText';
+import { StepScale } from './StepScale';
 import type { SetEditor } from './useSetEditor';
 
 export const setNameSchema = practiceSetSchema.pick(['name']);
@@ -36,17 +36,17 @@ export function SettingsDialog({ editor, onClose }: SettingsDialogProps): ReactE
       onClose={close}
     >
       <AreaChips value={draft.area} onChange={area => edit({ area })} />
-      <ChoiceChips<number>
+      <StepScale
         label={t('builder.settings.level')}
-        choices={LEVELS.map(value => ({ value, label: String(value) }))}
+        steps={LEVELS}
         value={draft.difficulty}
         hint={levelText(draft.area, draft.difficulty)}
         onChange={difficulty => edit({ difficulty })}
       />
       {isPictureChoice(draft.area) && (
-        <ChoiceChips
+        <StepScale
           label={t('builder.settings.distractors')}
-          choices={DISTRACTOR_COUNTS.map(value => ({ value, label: String(value) }))}
+          steps={DISTRACTOR_COUNTS}
           value={draft.distractors}
           hint={t('builder.settings.distractorHint', { count: draft.distractors + 1 })}
           onChange={distractors => edit({ distractors })}

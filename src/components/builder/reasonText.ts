@@ -6,11 +6,19 @@ export function frequencyText(band: number): string {
 }
 
 /** Why an item is proposed, as in "Garten · häufig · 2 Silben". */
-export function reasonText({ source, interest, frequencyBand, syllables, effort }: Reason): string {
+export function reasonText({
+  source,
+  interest,
+  type,
+  frequencyBand,
+  syllables,
+  effort,
+}: Reason): string {
+  const kind = type === 'word' ? frequencyText(frequencyBand) : i18next.t(`itemTypes.${type}`);
   return [
     source !== 'interest' && i18next.t(`builder.reason.${source}`),
     interest,
-    effort ? i18next.t(`builder.reason.effort.${effort}`) : frequencyText(frequencyBand),
+    effort ? i18next.t(`builder.reason.effort.${effort}`) : kind,
     syllables !== null &&
       i18next.t('common.syllables', { count: syllables }).replace(' ', '\u00A0'),
   ]

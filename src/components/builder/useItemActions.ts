@@ -17,6 +17,8 @@ export interface Remark {
   text: string;
   tone?: 'caution';
   undo?: () => void;
+  /** Its undo drops edits for good. */
+  discards?: boolean;
 }
 
 export interface ItemActions {

@@ -7,19 +7,20 @@ const PICTURE_LEVELS = {
 
 export const builder = {
   loadingTitle: 'Set',
-  title: '{{name}} · {{pseudonym}}',
+  title: '{{pseudonym}} · {{name}}',
   everyday: 'Alltag',
   library: 'Bibliothek',
   view: 'Ansicht',
   views: { library: 'Bibliothek', set: 'Set ({{count}})' },
   drawings:
-    'Die Bibliothek zeigt Zeichnungen. Für ein Foto tippen Sie einen Eintrag im Set an. Ganze Fotosammlungen spielt ein, wer Ihren Server betreibt.',
+    'Die Bibliothek zeigt Zeichnungen. Jeder Eintrag im Set kann ein eigenes Foto bekommen.',
   size: '{{count}}/{{most}}',
   full: 'Das Set ist voll: höchstens {{most}} Einträge.',
   needsItem: 'Das Set braucht mindestens einen Eintrag, der sich üben lässt.',
   restored: 'Ihre nicht gespeicherten Änderungen sind wieder da.',
   done: 'Fertig',
   undo: 'Rückgängig',
+  discard: 'Verwerfen',
   settings: {
     title: 'Einstellungen',
     summary: 'Stufe {{level}}',
@@ -139,9 +140,10 @@ export const builder = {
   },
   gaps: {
     title: 'Aufnahmen',
-    summary: '{{recordings}} ohne Aufnahme · {{videos}} ohne Video',
+    summary: '{{recordings}} ohne Aufnahme · {{videos}}\u00A0ohne\u00A0Video',
     withoutRecording: 'Ohne Aufnahme: Eine künstliche Stimme spricht.',
     withoutVideo: 'Ohne Mundvideo',
+    all: 'Alle Einträge',
   },
   paste: {
     title: 'Wortliste einfügen',
@@ -173,7 +175,7 @@ export const builder = {
     assign: 'Zuweisen',
     saveDraft: 'Als Entwurf speichern',
     asDraft: 'Als Entwurf',
-    unassign: 'Zuweisung aufheben',
+    unassign: 'Zurückziehen',
     archive: 'Archivieren',
     newItem: 'Eigenen Eintrag anlegen',
     record: 'Speichern und Set aufnehmen',

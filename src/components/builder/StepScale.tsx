@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, TOUCH_SIZE } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Chip } from '../common/Chip';
+import { Row } from '../common/Row';
+
+interface StepScaleProps {
+  label: string;
+  steps: readonly number[];
+  value: number;
+  hint: string;
+  onChange: (value: number) => void;
+}
+
+/** Numbered chips that move together on a phone, so that five stay on one line. */
+export function StepScale({ label, steps, value, hint, onChange }: StepScaleProps): ReactElement {
+  return (
+    <View style={styles.field}>
+      <AppText variant="bold">{label}</AppText>
+      <Row wrap role="radiogroup" aria-label={label} style={styles.steps}>
+        {steps.map(step => (
+          <View key={step} style={styles.step}>
+            <Chip
+              role="radio"
+              label={String(step)}
+              selected={step === value}
+              onPress={() => onChange(step)}
+            />
+          </View>
+        ))}
+      </Row>
+      <AppText variant="muted">{hint}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.s },
+  steps: { columnGap: 0 },
+  step: { flexGrow: 1, alignItems: 'flex-start', maxWidth: TOUCH_SIZE + space.s },
+});
