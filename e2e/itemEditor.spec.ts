@@ -258,6 +258,7 @@ test('a set is recorded one word after another', async ({ therapist, openAsThera
   const page = await openAsTherapist(`/app/aufnehmen/${set.id}`);
   for (const word of ['Hund', 'Katze']) {
     await expect(page.getByRole('heading', { name: word })).toBeVisible();
+    await expect(page.getByText('gilt für alle Ihre Patienten')).toBeVisible();
     await speak(button(page, 'Aufnehmen'));
     await button(page, 'Weiter').click();
   }

@@ -51,6 +51,9 @@ export function RecordStep({
         {item.article !== null && (
           <AppText variant="muted">{t('itemEditor.recordSet.sayBare')}</AppText>
         )}
+        {item.patientId === null && (
+          <AppText variant="muted">{t('itemEditor.recordSet.shared')}</AppText>
+        )}
         {isRecording && (
           <Notice tone="caution" icon="record" text={t('itemEditor.media.recording')} />
         )}

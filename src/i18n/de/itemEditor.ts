@@ -119,6 +119,7 @@ export const itemEditor = {
     kind: 'Was aufnehmen?',
     position: '{{number}} von {{total}}',
     sayBare: 'Bitte ohne Artikel sprechen.',
+    shared: 'Die Aufnahme gilt für alle Ihre Patienten.',
     exists: 'Schon aufgenommen',
     again: 'Noch einmal',
     skip: 'Überspringen',
