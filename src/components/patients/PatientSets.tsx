@@ -57,7 +57,7 @@ export function PatientSets({ sets, onOpen }: PatientSetsProps): ReactElement {
         </Tappable>
         <ActionButton
           label={t(isAssigned ? 'therapist.detail.unassign' : 'therapist.detail.assign')}
-          icon={isAssigned ? 'undo' : 'send'}
+          icon={isAssigned ? 'account-off-outline' : 'send'}
           iconOnly={!wide}
           tone={isAssigned ? 'outline' : 'soft'}
           busy={toggle.isPending && toggle.variables.id === id}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { itemLabel } from '../../../domain/model/item';
 import type { ProposedItem } from '../../../domain/proposals/types';
+import { palette, space } from '../../theme';
 import { reasonText } from '../builder/reasonText';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
@@ -25,7 +26,7 @@ export function ProposedItemRow({
   const { t } = useTranslation();
   const text = itemLabel(item);
   return (
-    <Row wrap>
+    <Row wrap style={styles.row}>
       <ItemPicture photoKey={item.photoKey} size={64} />
       <View style={styles.wording}>
         <AppText variant="bold">{text}</AppText>
@@ -34,7 +35,7 @@ export function ProposedItemRow({
       <Row style={styles.actions}>
         <ActionButton
           label={t('therapist.programme.swap', { text })}
-          icon="swap-horizontal"
+          icon="autorenew"
           iconOnly
           tone="soft"
           onPress={onSwap}
@@ -53,6 +54,7 @@ export function ProposedItemRow({
 }
 
 const styles = StyleSheet.create({
+  row: { paddingTop: space.s, borderTopWidth: 1, borderTopColor: palette.hairline },
   wording: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   actions: { marginLeft: 'auto' },
 });
