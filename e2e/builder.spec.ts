@@ -336,6 +336,27 @@ test('an item added on another device is not lost on saving', async ({
   expect((await therapist.client.ok('GET', `/sets/${set.id}`)).waitingItemIds).toEqual([id]);
 });
 
+test('saving keeps a level and a photo that another device has added meanwhile', async ({
+  therapist,
+  openAsTherapist,
+}) => {
+  const patient = await therapist.addPatient();
+  const { id } = await therapist.client.ok('POST', '/items', { type: 'word', text: 'Bello' });
+  const set = await therapist.assign(patient, ['Apfel'], {
+    area: 'speaking',
+    waitingItemIds: [id],
+  });
+  const page = await openAsTherapist(pathOf(patient, set));
+  await pick(page, 'Brot');
+  const photoKey = (await therapist.client.upload(await samplePhoto())).body.key;
+  await therapist.client.ok('PATCH', `/items/${id}/media`, { photoKey });
+  await therapist.client.ok('PATCH', `/sets/${set.id}`, { difficulty: 2 });
+  await leaveBy(page, button(page, 'Speichern').click());
+  expect(await setsOf(therapist, patient)).toMatchObject([
+    { difficulty: 2, itemIds: [...set.itemIds, id, (await therapist.item('Brot')).id] },
+  ]);
+});
+
 test("a family photo for a library word takes its place, and stays that patient's", async ({
   therapist,
   openAsTherapist,

@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { isOwn } from '../../../domain/library/names';
 import type { Item } from '../../../domain/model/item';
 import type { SetStatus } from '../../../domain/model/practiceSet';
-import { practiceSetSchema } from '../../../domain/schemas/practiceSet';
 import { toPlayableSet } from '../../../domain/sets/playableSet';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePageSize } from '../../hooks/usePageSize';
 import type { TherapistScreenProps } from '../../navigation/routes';
-import { changeSet, createSet } from '../../services/sets';
 import { ActionButton } from '../common/ActionButton';
 import { PageFrame } from '../common/PageFrame';
 import { ExercisePreview } from '../exercise/ExercisePreview';
@@ -21,6 +19,7 @@ import { LibraryPane } from './LibraryPane';
 import { MediaGapsDialog } from './MediaGaps';
 import { MoreDialog } from './MoreDialog';
 import { PasteDialog } from './PasteDialog';
+import { saveEdits } from './saveEdits';
 import { SetPane } from './SetPane';
 import { setNameSchema, SettingsDialog } from './SettingsDialog';
 import { useItemActions } from './useItemActions';
@@ -47,10 +46,7 @@ export function SetWorkbench({ navigation, ...source }: SetWorkbenchProps): Reac
   const close = (): void => setOverlay(null);
 
   const saving = useMutation({
-    mutationFn: (status: SetStatus) => {
-      const input = practiceSetSchema.cast({ ...set, status }, { stripUnknown: true });
-      return saved ? changeSet(saved.id, input) : createSet(input);
-    },
+    mutationFn: (status: SetStatus) => saveEdits(editor, stored.edits ?? {}, status),
     onSuccess: () => editor.dropEdits(),
   });
 

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { obstacleIn } from '../../../domain/sets/playability';
 import { SetWorkbench } from '../../components/builder/SetWorkbench';
 import type { KeptEdits } from '../../components/builder/useSetEditor';
 import { FailureNotice } from '../../components/common/FailureNotice';
@@ -22,11 +23,15 @@ function SetLoader({ route, navigation }: TherapistScreenProps<'SetBuilder'>): R
   const saved = setId === undefined ? null : set.data;
 
   // An item made on another device would otherwise look deleted, and saving would drop it.
+  // One photographed there would look as if it still waited.
   const isIndexBehind =
+    index.data !== undefined &&
     index.dataUpdatedAt < set.dataUpdatedAt &&
-    [...(saved?.itemIds ?? []), ...(saved?.waitingItemIds ?? [])].some(
-      id => index.data?.byId.has(id) === false,
-    );
+    (saved?.waitingItemIds.some(id => !index.data?.byId.has(id)) ||
+      saved?.itemIds.some(id => {
+        const item = index.data?.byId.get(id);
+        return !item || obstacleIn(saved.area, item) === 'noPicture';
+      }));
   const { refetch: refetchIndex } = index;
   useEffect(() => {
     if (isIndexBehind) {
