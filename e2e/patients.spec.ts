@@ -26,6 +26,10 @@ async function loseNextAnswer(page: Page, method: string, path: string): Promise
   });
 }
 
+function asksBeforeClosing(page: Page): Promise<boolean> {
+  return page.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
+}
+
 test('acceptance 1', async ({ server, newDevice }) => {
   const page = await newDevice();
   await signInThroughScreens(page, server, ' Neu@Praxis.example ');
@@ -136,7 +140,9 @@ test('the programme can be edited; a new severity leaves its sets; a set is with
   const first = await button(page, / tauschen$/)
     .first()
     .getAttribute('aria-label');
+  expect(await asksBeforeClosing(page)).toBe(false);
   await button(page, first!).click();
+  await expect.poll(() => asksBeforeClosing(page)).toBe(true);
   await expect(button(page, first!)).toHaveCount(0);
   await button(page, / entfernen$/)
     .last()
@@ -148,6 +154,7 @@ test('the programme can be edited; a new severity leaves its sets; a set is with
   await button(page, 'Bearbeiten').click();
   await page.getByRole('radio', { name: 'Leicht' }).click();
   await page.getByLabel('Weiteres Interesse').fill('Imkern; fussball');
+  await expect.poll(() => asksBeforeClosing(page)).toBe(true);
   await button(page, 'Speichern').click();
   await expect(page.getByText('Leicht · Garten · Imkern · Fußball')).toBeVisible();
   await expect(button(page, /Stufe 1/)).toHaveCount(3);

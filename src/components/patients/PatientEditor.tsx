@@ -1,12 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as randomUuid } from 'uuid';
 import { foldText } from '../../../domain/language/spelling';
 import { LAYOUT_SIDES, SEVERITIES, type Patient } from '../../../domain/model/patient';
 import { patientSchema, type PatientInput } from '../../../domain/schemas/patient';
+import { warnBeforeClosing } from '../../device/closeWarning';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useTherapistNavigation } from '../../hooks/useTherapistNavigation';
 import { useToday } from '../../hooks/useToday';
@@ -46,9 +47,9 @@ export function PatientEditor({ patient }: PatientEditorProps): ReactElement {
     ({ id, pseudonym }) => id !== values.id && foldText(pseudonym) === foldText(values.pseudonym),
   );
   const edited = { shouldDirty: true };
-  const { question, allowLeaving } = useLeaveGuard(
-    formState.isDirty || typedInterest.trim() !== '',
-  );
+  const hasEdits = formState.isDirty || typedInterest.trim() !== '';
+  const { question, allowLeaving } = useLeaveGuard(hasEdits);
+  useEffect(() => (hasEdits ? warnBeforeClosing() : undefined), [hasEdits]);
 
   const save = useMutation({
     mutationFn: (input: PatientInput) =>

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsWithIds } from '../../../domain/library/itemIndex';
 import { materialOf } from '../../../domain/proposals/levelFit';
 import { isFillUp } from '../../../domain/proposals/shortlist';
+import { warnBeforeClosing } from '../../device/closeWarning';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useTherapistNavigation } from '../../hooks/useTherapistNavigation';
 import { DrawingsNote } from '../builder/DrawingsNote';
@@ -26,9 +27,9 @@ export function ProgrammeEditor({ onDone, ...source }: ProgrammeEditorProps): Re
   const { patient, index } = source;
   const programme = useProgramme(source);
   const { sets, busy } = programme;
-  const { question, allowLeaving } = useLeaveGuard(
-    sets.some(set => set.rejectedIds.length > 0 && !set.movedToBuilder),
-  );
+  const hasEdits = sets.some(set => set.rejectedIds.length > 0 && !set.movedToBuilder);
+  const { question, allowLeaving } = useLeaveGuard(hasEdits);
+  useEffect(() => (hasEdits ? warnBeforeClosing() : undefined), [hasEdits]);
   const outlines = sets
     .filter(set => set.included)
     .map(
