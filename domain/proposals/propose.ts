@@ -1,8 +1,8 @@
 import { compareText } from '../library/derived';
 import type { ItemIndex } from '../library/itemIndex';
 import { LIMITS } from '../limits';
-import { ITEM_TYPES, type Item } from '../model/item';
-import { effortOf, materialOf, ranksByArticulation } from './levelFit';
+import type { Item } from '../model/item';
+import { effortOf, materialOf, MATERIALS, ranksByArticulation } from './levelFit';
 import { interestsServed, toReason } from './reasons';
 import { selectOptions, type Bias } from './selection';
 import { isFillUp, type Option } from './shortlist';
@@ -27,7 +27,7 @@ export function proposeItems(
     ranksByArticulation(context) ? effortOf(item) : item.syllables - item.frequencyBand;
   options.sort(
     ({ item: a }, { item: b }) =>
-      ITEM_TYPES.indexOf(a.type) - ITEM_TYPES.indexOf(b.type) ||
+      MATERIALS.indexOf(materialOf(a)) - MATERIALS.indexOf(materialOf(b)) ||
       hardness(a) - hardness(b) ||
       compareText(a.id, b.id),
   );
