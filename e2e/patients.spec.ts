@@ -149,7 +149,7 @@ test('the programme can be edited; a new severity leaves its sets; a set is with
     .click();
   await page.getByRole('checkbox', { name: /^Schreiben/ }).click();
   await button(page, '3 Sets zuweisen').click();
-  await expect(button(page, /Verstehen · Stufe 1 · 7 Aufgaben/)).toBeVisible();
+  await expect(button(page, /Verstehen · Stufe 1 · 7\sEinträge/)).toBeVisible();
 
   await button(page, 'Bearbeiten').click();
   await page.getByRole('radio', { name: 'Leicht' }).click();
@@ -229,7 +229,7 @@ test('a proposed set changed in the builder is assigned as changed, and the invi
     .first()
     .click();
   await button(page, 'Als Entwurf').click();
-  await expect(page.getByRole('checkbox', { name: /^Lesen.*9 Aufgaben/ })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: /^Lesen.*9\sEinträge/ })).toBeVisible();
   await button(page, '4 Sets zuweisen').click();
   await expect(page.getByText(SHOWN_CODE)).toBeVisible();
 

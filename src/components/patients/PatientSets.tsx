@@ -50,7 +50,7 @@ export function PatientSets({ sets, onOpen }: PatientSetsProps): ReactElement {
               {t('therapist.detail.setFacts', {
                 area: t(`areas.${area}`),
                 level: difficulty,
-                tasks: t('common.tasks', { count: itemIds.length }),
+                items: t('therapist.items', { count: itemIds.length }),
               })}
             </AppText>
           </View>

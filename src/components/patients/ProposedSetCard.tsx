@@ -50,7 +50,7 @@ export function ProposedSetCard({
             label={areaName}
             hint={t('therapist.programme.summary', {
               level: difficulty,
-              tasks: t('common.tasks', { count: items.length }),
+              items: t('therapist.items', { count: items.length }),
             })}
             checked={included}
             onChange={onInclude}

@@ -25,13 +25,13 @@ export const report = {
   },
   selfRated: '{{area}} (selbst bewertet)',
   setFacts: '{{area}} · Stufe {{level}}',
-  roundsCaption: 'Letzte Durchgänge: oben Wertung in\u00A0%, unten Stufe',
+  roundsCaption: 'Oben Wertung in %, unten Stufe',
   scoreNote:
     'In der Wertung eines Sets zählt ein zweiter Versuch nicht, wenn nur eine Möglichkeit übrig war.',
   roundValue: 'Stufe {{level}}: {{value}}',
   noRounds: 'Noch kein ganzer Durchgang.',
   basis:
-    'Die letzten zwei auf Stufe {{level}}: {{scored}} von {{attempts}} ({{percent}}\u00A0%), sofort und ohne Hilfe {{unaided}}\u00A0%.',
+    'Letzte zwei Durchgänge auf Stufe {{level}}: {{scored}} von {{attempts}} ({{percent}}\u00A0%), sofort und ohne Hilfe {{unaided}}\u00A0%.',
   atChance: 'Die ersten Versuche sind nicht besser als geraten.',
   suggestion: { raise: 'Vorschlag: Stufe erhöhen', lower: 'Vorschlag: Stufe senken' },
   atLimit: {

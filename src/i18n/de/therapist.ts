@@ -1,5 +1,7 @@
 export const therapist = {
   tabs: { Patients: 'Patienten', OwnItems: 'Material', TherapistAccount: 'Konto' },
+  items_one: '{{count}}\u00A0Eintrag',
+  items_other: '{{count}}\u00A0Einträge',
   list: {
     add: 'Patient anlegen',
     emptyTitle: 'Legen Sie Ihren ersten Patienten an.',
@@ -50,7 +52,7 @@ export const therapist = {
     title: 'Vorschlag für {{pseudonym}}',
     setName: '{{area}}: {{topic}}',
     everyday: 'Alltag',
-    summary: 'Stufe {{level}} · {{tasks}}',
+    summary: 'Stufe {{level}} · {{items}}',
     filledUp: 'Mit Alltagsmaterial aufgefüllt: {{count}}',
     uncovered:
       'Nichts im Vorschlag passt zu: {{interests}}. Dafür können Sie eigenes Material anlegen.',
@@ -93,7 +95,7 @@ export const therapist = {
     noSets: 'Noch kein Set. Beginnen Sie mit dem Vorschlag.',
     status: { assigned: 'Zugewiesen', draft: 'Entwürfe', archived: 'Archiv' },
     showArchive: 'Archiv zeigen ({{count}})',
-    setFacts: '{{area}} · Stufe {{level}} · {{tasks}}',
+    setFacts: '{{area}} · Stufe {{level}} · {{items}}',
     assign: 'Zuweisen',
     unassign: 'Zurückziehen',
     devices: 'Geräte',
