@@ -46,12 +46,24 @@ async function choosePhoto(page: Page, file?: Buffer | string, mimeType?: string
   await choose(inCard(page, 'Foto', 'Galerie'), file ?? (await samplePhoto()), mimeType);
 }
 
+/** Stops once enough is recorded: on a busy machine, a second may pass without a single frame. */
 async function speak(start: Locator): Promise<void> {
   const page = start.page();
+  const recorded = await page.evaluateHandle(() => {
+    const progress = { slices: 0 };
+    const begin = MediaRecorder.prototype.start;
+    MediaRecorder.prototype.start = function () {
+      MediaRecorder.prototype.start = begin;
+      this.addEventListener(
+        'dataavailable',
+        ({ data }) => (progress.slices += Math.sign(data.size)),
+      );
+      begin.call(this, 100);
+    };
+    return progress;
+  });
   await start.click();
-  await button(page, 'Stopp').last().waitFor();
-  // The length of the recording.
-  await page.waitForTimeout(900);
+  await page.waitForFunction(({ slices }) => slices >= 9, recorded);
   await button(page, 'Stopp').last().click();
 }
 
