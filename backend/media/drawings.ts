@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { readdir, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { JSONParser } from '@streamparser/json';
@@ -10,22 +11,17 @@ export const DRAWING_EDGE = 128;
 const NOTO_FILE = createRequire(path.join(PACKAGE_ROOT, 'package.json')).resolve(
   '@iconify-json/noto/icons.json',
 );
-
-const inPercent = (body: string): string => `<g transform="scale(1.28)">${body}</g>`;
-
-/** What scenes need and Noto lacks. */
-const PROPS: Record<string, string> = {
-  table: inPercent(
-    '<path fill="#7a4f2a" d="M12 37h7v53h-7zM81 37h7v53h-7z"/>' +
-      '<rect fill="#a06b3b" x="5" y="30" width="90" height="8" rx="1.5"/>',
-  ),
-  ground: inPercent('<rect fill="#9e9e9e" y="49" width="100" height="2" rx="1"/>'),
-};
+/** What Noto lacks, one SVG file each. */
+export const OWN_DRAWINGS_FOLDER = path.join(PACKAGE_ROOT, 'library', 'drawings');
 
 /** The drawings that these scenes need, by name. Noto's 25 MB are streamed, so the rest is never held. */
 export async function readDrawings(scenes: readonly string[]): Promise<Map<string, string>> {
   const wanted = new Set(scenes.flatMap(parseScene).map(layer => layer.drawing));
-  const drawings = new Map(Object.entries(PROPS));
+  const drawings = new Map<string, string>();
+  for (const file of await readdir(OWN_DRAWINGS_FOLDER)) {
+    const svg = await readFile(path.join(OWN_DRAWINGS_FOLDER, file), 'utf8');
+    drawings.set(path.basename(file, '.svg'), svg.replace(/<\/?svg[^>]*>/g, ''));
+  }
   const parser = new JSONParser({ paths: ['$.icons.*'], keepStack: false });
   parser.onValue = ({ key, value }): void => {
     if (wanted.has(String(key))) {
