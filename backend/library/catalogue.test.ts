@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { INTERESTS } from '../../domain/model/interests';
 import type { Item, ItemType } from '../../domain/model/item';
-import { readDrawings } from '../media/drawings';
+import { OWN_DRAWINGS_FOLDER, readDrawings } from '../media/drawings';
 import { parseScene } from '../media/scene';
 import { unspeakableIn } from '../media/speechMarkup';
 import { libraryId, parseCatalogue, syllablesOf, type LibraryEntry } from './catalogue';
@@ -120,6 +120,15 @@ test('every drawing exists', async () => {
   const drawings = await readDrawings(scenes);
   const names = scenes.flatMap(parseScene).map(layer => layer.drawing);
   expect(names.filter(name => !drawings.has(name))).toEqual([]);
+});
+
+test('every own drawing is used, and drawn on the same square as Noto', () => {
+  const layers = entries.flatMap(entry => entry.scene ?? []).flatMap(parseScene);
+  const used = new Set(layers.map(layer => `${layer.drawing}.svg`));
+  const isOnSquare = (file: string): boolean =>
+    readFileSync(path.join(OWN_DRAWINGS_FOLDER, file), 'utf8').includes('viewBox="0 0 128 128"');
+  const own = readdirSync(OWN_DRAWINGS_FOLDER);
+  expect(own.filter(file => !used.has(file) || !isOnSquare(file))).toEqual([]);
 });
 
 test('every text has both answers, and neither prevails overall', () => {

@@ -741,10 +741,11 @@ groups:
       band: 5
       interests: [Einkaufen, Kochen]
       example: Zum Kaffee esse ich ein Brötchen mit Honig.
+      drawing: bread-roll
       boss: bun
       alternatives: [Semmel, Schrippe, Weck, Wecken, Rundstück]
       broader: [Lebensmittel]
-      lookalikes: [Baguette]
+      lookalikes: [Baguette, Croissant]
       close: [Brezel, Toast, Donut]
     - word: Baguette
       article: das
@@ -1283,7 +1284,10 @@ groups:
       band: 4
       interests: [Einkaufen, Kochen, Fußball]
       example: Möchtest du Wurst oder Käse aufs Brot?
+      drawing: sausage
+      alternatives: [Würstchen, Bockwurst]
       broader: [Fleisch]
+      lookalikes: [Speck]
       close: [Käse]
     - word: Würstchen
       article: die

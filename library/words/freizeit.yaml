@@ -155,6 +155,7 @@ groups:
       example: Mit dem Joystick steuert er das Flugzeug.
       drawing: joystick
       alternatives: [Steuerknüppel]
+      visible: [Knopf]
       lookalikes: [Schalthebel]
       close: [Computermaus, Tastatur]
   Spielzeug:

@@ -300,7 +300,9 @@ groups:
       band: 3
       interests: [Mode]
       example: Er hat immer einen Kamm in der Tasche.
+      drawing: comb
       boss: comb02a
+      lookalikes: [Hahn, frisieren]
       close: [Rasierer]
     - word: Rasierer
       article: der
@@ -368,7 +370,7 @@ groups:
       example: Der Nagellack muss noch trocknen.
       drawing: nail-polish-medium-light-skin-tone
       boss: nailpolish03b
-      visible: [Hand, Pinsel, Flasche]
+      visible: [Hand, Pinsel, Flasche, Nagel]
       close: [Puder]
     - word: Parfüm
       article: das

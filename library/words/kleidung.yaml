@@ -19,11 +19,12 @@ groups:
       band: 4
       interests: [Mode, Haushalt]
       example: Das Hemd muss noch gebügelt werden.
+      drawing: dress-shirt
       boss: shirt02
       alternatives: [Oberhemd]
       broader: [Kleidung]
       visible: [Knopf]
-      lookalikes: [Bluse, Polohemd, T-Shirt]
+      lookalikes: [Bluse, Polohemd, T-Shirt, Trikot]
       close: [Pullover, Hose]
     - word: Bluse
       article: die
@@ -73,6 +74,7 @@ groups:
       band: 3
       interests: [Mode, Handarbeit]
       example: Diesen Pullover hat meine Frau gestrickt.
+      drawing: sweater
       alternatives: [Pulli]
       broader: [Kleidung]
       lookalikes: [Strickjacke]
@@ -276,8 +278,10 @@ groups:
       band: 3
       interests: [Mode]
       example: Der Rock reicht bis zum Knie.
+      drawing: skirt
+      alternatives: [Faltenrock]
       broader: [Kleidung]
-      lookalikes: [Kleid]
+      lookalikes: [Kleid, Kimono]
     - word: Kleid
       article: das
       split: Kleid
@@ -523,8 +527,9 @@ groups:
       band: 3
       interests: [Mode, Handarbeit]
       example: Ohne Mütze friere ich an den Ohren.
+      drawing: bobble-hat
       boss: tuque03a
-      alternatives: [Wollmütze, Strickmütze]
+      alternatives: [Wollmütze, Strickmütze, Pudelmütze, Bommelmütze]
       lookalikes: [Kappe, Hut, Wolle]
       close: [Schal, Helm]
     - word: Kappe
@@ -625,6 +630,7 @@ groups:
       band: 3
       interests: [Mode]
       example: Ohne Gürtel rutscht die Hose.
+      drawing: belt
       boss: belt02a
       alternatives: [Ledergürtel]
       lookalikes: [Halsband, Hundeleine]
@@ -636,6 +642,7 @@ groups:
       band: 3
       interests: [Handarbeit, Mode]
       example: Am Mantel fehlt ein Knopf.
+      drawing: sewing-button
       close: [Reißverschluss]
     - word: Reißverschluss
       article: der

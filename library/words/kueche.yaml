@@ -19,6 +19,7 @@ groups:
       band: 5
       interests: [Haushalt, Kochen]
       example: Stell bitte noch einen Teller auf den Tisch.
+      drawing: dinner-plate
       boss: plate01b
       broader: [Geschirr]
       lookalikes: [Schale]
@@ -31,6 +32,7 @@ groups:
       band: 5
       interests: [Haushalt, Kochen]
       example: Das ist meine liebste Tasse.
+      drawing: coffee-cup
       boss: mug01
       alternatives: [Kaffeetasse, Becher]
       broader: [Geschirr]
@@ -137,9 +139,11 @@ groups:
       band: 5
       interests: [Haushalt, Feste, Kochen]
       example: Mein Glas ist leer.
+      drawing: drinking-glass
       boss: martiniglass01b
-      alternatives: [Cocktailglas, Sektschale]
-      lookalikes: [Geschirr]
+      alternatives: [Cocktailglas, Sektschale, Trinkglas, Wasserglas]
+      broader: [Geschirr]
+      lookalikes: [Salzstreuer, Fenster, Brille, Lupe, Spiegel, Sanduhr]
       close: [Tasse, Teller]
     - word: Becher
       article: der
@@ -162,9 +166,10 @@ groups:
       band: 5
       interests: [Einkaufen, Haushalt]
       example: Auf diese Flasche gibt es Pfand.
+      drawing: glass-bottle
       boss: beerbottle
-      alternatives: [Bierflasche]
-      lookalikes: [Bier, Glas]
+      alternatives: [Bierflasche, Weinflasche, Glasflasche]
+      lookalikes: [Bier, Glas, Wein, Sekt]
       close: [Dose, Becher, Kanne]
     - word: Bierkrug
       article: der
@@ -262,6 +267,7 @@ groups:
       band: 4
       interests: [Kochen, Haushalt]
       example: Die Gabel liegt links vom Teller.
+      drawing: dinner-fork
       boss: fork03c
       broader: [Besteck]
       lookalikes: [Mistgabel]
@@ -313,6 +319,7 @@ groups:
       band: 4
       interests: [Kochen, Haushalt]
       example: Leg bitte den Deckel auf den Topf.
+      drawing: cooking-pot
       boss: cookingpot
       alternatives: [Kochtopf, Bräter]
       lookalikes: [Geschirr]
@@ -325,8 +332,10 @@ groups:
       band: 4
       interests: [Kochen, Haushalt]
       example: In dieser Pfanne brennt nichts an.
+      drawing: frying-pan
       boss: fryingpan02a
       alternatives: [Bratpfanne]
+      lookalikes: [kochen]
       close: [Topf, Sieb]
     - word: Kochlöffel
       article: der
@@ -336,6 +345,7 @@ groups:
       band: 2
       interests: [Kochen]
       example: Mit dem Kochlöffel rühre ich die Soße um.
+      drawing: wooden-spoon
       boss: woodenspoon
       alternatives: [Holzlöffel, Rührlöffel]
       broader: [Löffel]
@@ -385,8 +395,11 @@ groups:
       band: 3
       interests: [Garten, Feste, Kochen]
       example: Im Sommer steht der Grill auf der Terrasse.
+      drawing: kettle-grill
       boss: barbecue03
-      alternatives: [Gasgrill]
+      alternatives: [Gasgrill, Holzkohlegrill, Kugelgrill]
+      visible: [Feuer, Rad]
+      lookalikes: [braten]
       close: [Herd, Pfanne]
     - word: Grillzange
       article: die
@@ -447,6 +460,7 @@ groups:
       band: 2
       interests: [Kochen]
       example: Ich schlage die Sahne mit dem Schneebesen.
+      drawing: whisk
       boss: whisk
       alternatives: [Rührbesen]
       lookalikes: [Besen]
@@ -459,6 +473,7 @@ groups:
       band: 1
       interests: [Kochen]
       example: Mit dem Nudelholz rolle ich den Teig aus.
+      drawing: rolling-pin
       boss: rollingpin01a
       alternatives: [Teigrolle, Wellholz, Nudelrolle]
       visible: [Holz]
@@ -493,6 +508,7 @@ groups:
       band: 2
       interests: [Kochen]
       example: Für den Käse nehme ich die grobe Reibe.
+      drawing: grater
       boss: grater01a
       alternatives: [Raspel, Käsereibe, Küchenreibe]
       close: [Schäler, Sieb]
@@ -560,6 +576,7 @@ groups:
       band: 2
       interests: [Feste, Haushalt]
       example: Wo ist denn der Korkenzieher geblieben?
+      drawing: corkscrew
       boss: corkscrew03a
       lookalikes: [Korken]
       close: [Schäler, Knoblauchpresse]
@@ -583,9 +600,11 @@ groups:
       band: 4
       interests: [Kochen, Haushalt]
       example: Hast du den Herd ausgeschaltet?
+      drawing: stove
       boss: oven
       alternatives: [Elektroherd, Ofen, Backofen]
       visible: [Backofen]
+      lookalikes: [braten, backen]
       close: [Kühlschrank, Mikrowelle, Spülmaschine]
     - word: Backofen
       article: der
@@ -606,7 +625,9 @@ groups:
       band: 4
       interests: [Haushalt, Kochen]
       example: Die Butter gehört in den Kühlschrank.
+      drawing: refrigerator
       boss: fridge
+      visible: [Schneeflocke, Tür]
       lookalikes: [Gefriertruhe, Schrank, Kühlbox]
       close: [Herd, Spülmaschine]
     - word: Gefriertruhe
@@ -629,8 +650,10 @@ groups:
       band: 3
       interests: [Haushalt, Kochen, Technik]
       example: Ich wärme das Essen in der Mikrowelle auf.
+      drawing: microwave
       boss: microwave
       alternatives: [Mikrowellenherd]
+      visible: [Teller]
       lookalikes: [Welle]
       close: [Herd, Toaster]
     - word: Spülmaschine
@@ -652,9 +675,10 @@ groups:
       band: 3
       interests: [Haushalt, Technik]
       example: Die Kaffeemaschine muss entkalkt werden.
+      drawing: coffee-maker
       boss: coffeemaker
-      visible: [Kanne, Kaffeekanne]
-      lookalikes: [Kaffeeautomat, Kaffee]
+      visible: [Kanne, Kaffeekanne, Kaffee]
+      lookalikes: [Kaffeeautomat]
       close: [Toaster, Mixer]
     - word: Kaffeeautomat
       article: der
@@ -676,8 +700,9 @@ groups:
       band: 2
       interests: [Haushalt, Kochen]
       example: Im Toaster sind lauter Krümel.
+      drawing: toaster
       boss: toaster01
-      lookalikes: [Toast]
+      visible: [Toast, Brot]
       close: [Waffeleisen, Kaffeemaschine]
     - word: Waffeleisen
       article: das

@@ -319,7 +319,7 @@ groups:
       example: Der Bräutigam ist ein wenig nervös.
       drawing: man-in-tuxedo-medium-skin-tone
       broader: [Mann]
-      visible: [Anzug, Schleife]
+      visible: [Anzug, Schleife, Hemd]
       lookalikes: [Fliege, Krawatte]
     - word: Hochzeit
       article: die
@@ -419,7 +419,7 @@ groups:
       drawing: man-police-officer-medium-light-skin-tone
       alternatives: [Polizeibeamter, Polizei]
       broader: [Mann]
-      visible: [Mütze, Hut, Kappe, Krawatte]
+      visible: [Mütze, Hut, Kappe, Krawatte, Hemd]
       lookalikes: [Polizistin, Pilot, Detektiv]
       close: [Feuerwehrmann]
     - word: Polizistin
@@ -433,7 +433,7 @@ groups:
       drawing: woman-police-officer-medium-skin-tone
       alternatives: [Polizist, Polizei]
       broader: [Frau]
-      visible: [Mütze, Hut, Kappe, Krawatte]
+      visible: [Mütze, Hut, Kappe, Krawatte, Hemd]
       lookalikes: [Pilot]
     - word: Feuerwehrmann
       article: der
@@ -459,7 +459,7 @@ groups:
       example: Der Richter verkündet das Urteil.
       drawing: man-judge-light-skin-tone
       broader: [Mann]
-      visible: [Hammer]
+      visible: [Hammer, Hemd]
       close: [Polizist]
     - word: Pilot
       article: der
@@ -472,7 +472,7 @@ groups:
       drawing: man-pilot-medium-skin-tone
       alternatives: [Flugkapitän, Kapitän]
       broader: [Mann]
-      visible: [Mütze, Hut, Kappe, Krawatte, Anzug]
+      visible: [Mütze, Hut, Kappe, Krawatte, Anzug, Hemd]
       close: [Astronaut]
     - word: Briefträger
       article: der
@@ -547,7 +547,7 @@ groups:
       drawing: man-farmer-light-skin-tone
       alternatives: [Landwirt]
       broader: [Mann]
-      visible: [Mistgabel, Hut]
+      visible: [Mistgabel, Hut, Hemd]
       lookalikes: [Bäuerin, Gärtner, Bauernhof]
       close: [Bauarbeiter]
     - word: Bäuerin
@@ -561,7 +561,7 @@ groups:
       drawing: woman-farmer-medium-light-skin-tone
       alternatives: [Landwirtin, Bauer]
       broader: [Frau]
-      visible: [Mistgabel, Hut]
+      visible: [Mistgabel, Hut, Hemd]
       lookalikes: [Gärtner, Bauernhof]
     - word: Gärtner
       article: der
@@ -661,7 +661,7 @@ groups:
       drawing: woman-scientist-medium-skin-tone
       alternatives: [Wissenschaftlerin, Chemikerin, Laborantin]
       broader: [Frau]
-      visible: [Kittel, Schutzbrille]
+      visible: [Kittel, Schutzbrille, Flasche]
       lookalikes: [Reagenzglas, Studentin]
       close: [Köchin]
     - word: Studentin

@@ -488,6 +488,6 @@ groups:
       example: Mit den Enkeln bauen wir einen Schneemann.
       drawing: snowman-without-snow
       boss: snowman
-      visible: [Schnee, Besen, Möhren, Hut, Zylinder, Ast]
+      visible: [Schnee, Besen, Möhren, Hut, Zylinder, Ast, Knopf]
       lookalikes: [Mann, Schneekugel]
       close: [Schlitten, Weihnachtsmann]

@@ -141,7 +141,9 @@ groups:
       band: 4
       interests: [Technik, Haushalt]
       example: Die Fernbedienung liegt zwischen den Kissen.
+      drawing: remote-control
       boss: remotecontrol04
+      visible: [Knopf]
       lookalikes: [fernsehen]
       close: [Fernseher, Tastatur]
     - word: Kamera
@@ -274,6 +276,7 @@ groups:
       band: 3
       interests: [Technik, Handwerk, Haushalt]
       example: Hinter dem Sofa ist noch eine Steckdose.
+      drawing: wall-socket
       lookalikes: [Stecker, Dose]
       close: [Batterie]
     - word: Kabel

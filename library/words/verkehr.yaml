@@ -265,9 +265,10 @@ groups:
       band: 3
       interests: [Auto]
       example: Der Reifen hat zu wenig Luft.
+      drawing: tyre
       boss: tire
       alternatives: [Autoreifen]
-      lookalikes: [Felge, Hula-Hoop-Reifen]
+      lookalikes: [Felge, Hula-Hoop-Reifen, Ring]
       close: [Lenkrad]
     - word: Felge
       article: die

@@ -60,6 +60,8 @@ groups:
       band: 3
       interests: [Handwerk, Auto]
       example: Den krummen Nagel ziehe ich mit der Zange heraus.
+      drawing: pliers
+      alternatives: [Kombizange]
       broader: [Werkzeug]
       lookalikes: [Grillzange, Astschere]
       close: [Hammer, Schraubenzieher]
@@ -284,7 +286,8 @@ groups:
       band: 3
       interests: [Handwerk]
       example: Ich schlage einen Nagel in die Wand.
-      lookalikes: [Schraube, Reißzwecke, Stecknadel, Finger, hämmern]
+      drawing: steel-nail
+      lookalikes: [Schraube, Reißzwecke, Stecknadel, Finger, hämmern, Fuß]
       close: [Haken]
     - word: Haken
       article: der
@@ -416,10 +419,12 @@ groups:
       band: 2
       interests: [Garten, Landleben]
       example: Mit dem Rechen ziehe ich das Beet glatt.
+      drawing: rake
       boss: bowrake
       alternatives: [Harke]
       broader: [Werkzeug]
-      close: [Mistgabel, Spitzhacke]
+      lookalikes: [Mistgabel]
+      close: [Spitzhacke]
     - word: Mistgabel
       article: die
       split: Mist-ga-bel
@@ -493,9 +498,10 @@ groups:
       band: 3
       interests: [Garten, Technik]
       example: Am Sonntag bleibt der Rasenmäher im Schuppen.
+      drawing: lawn-mower
       boss: lawnmower
       alternatives: [Mäher]
-      visible: [Rad]
+      visible: [Rad, Gras]
       close: [Schubkarre]
     - word: Rasensprenger
       article: der
@@ -529,6 +535,7 @@ groups:
       band: 3
       interests: [Garten]
       example: Ich fülle die Gießkanne mit Regenwasser.
+      drawing: watering-can
       broader: [Kanne]
       lookalikes: [gießen]
       close: [Eimer]
@@ -540,6 +547,7 @@ groups:
       band: 2
       interests: [Garten, Landleben, Handwerk]
       example: Die Schubkarre ist voller Erde.
+      drawing: wheelbarrow
       boss: wheelbarrow01
       alternatives: [Schubkarren, Karre]
       visible: [Rad, Reifen]

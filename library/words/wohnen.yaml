@@ -23,9 +23,11 @@ groups:
       band: 4
       interests: [Haushalt]
       example: Im Sessel lese ich am liebsten.
+      drawing: armchair
       boss: armchair02
       alternatives: [Polstersessel]
       broader: [Möbel]
+      visible: [Knopf]
       lookalikes: [Stuhl, Bürostuhl, Sofa, sitzen]
       close: [Hocker, Bank]
     - word: Sofa
@@ -51,6 +53,7 @@ groups:
       band: 3
       interests: [Haushalt]
       example: Der Hocker passt unter den Küchentisch.
+      drawing: stool
       boss: stool01
       alternatives: [Schemel]
       broader: [Möbel]
@@ -65,11 +68,12 @@ groups:
       band: 4
       interests: [Garten]
       example: Vor dem Haus steht eine Bank in der Sonne.
+      drawing: park-bench
       boss: bench01
-      alternatives: [Sitzbank, Holzbank]
+      alternatives: [Sitzbank, Holzbank, Parkbank, Gartenbank]
       broader: [Möbel]
       visible: [Holz]
-      lookalikes: [Tisch, sitzen, Hollywoodschaukel, Tresor]
+      lookalikes: [Tisch, sitzen, Hollywoodschaukel, Tresor, Geld, Geldschein, Münze, Kreditkarte, Tempel]
       close: [Stuhl, Sofa]
     - word: Schaukelstuhl
       article: der
@@ -157,9 +161,11 @@ groups:
       band: 5
       interests: [Haushalt, Mode]
       example: Die Hemden hängen im Schrank.
+      drawing: wardrobe
       alternatives: [Kleiderschrank]
       broader: [Möbel]
-      lookalikes: [Kommode, Regal, Tür]
+      visible: [Holz, Tür]
+      lookalikes: [Kommode, Regal]
       close: [Tisch, Bett]
     - word: Kommode
       article: die
@@ -169,6 +175,7 @@ groups:
       band: 3
       interests: [Haushalt]
       example: Die Fotoalben liegen in der Kommode.
+      drawing: chest-of-drawers
       boss: dresser02
       broader: [Möbel]
       visible: [Schublade, Holz]
@@ -182,10 +189,11 @@ groups:
       band: 4
       interests: [Haushalt, Handwerk]
       example: Im Regal ist noch Platz für Bücher.
+      drawing: shelves
       boss: bookshelf
       alternatives: [Bücherregal]
       broader: [Möbel]
-      visible: [Bretter]
+      visible: [Bretter, Buch, Holz]
     - word: Vitrine
       article: die
       split: Vi-tri-ne
@@ -244,6 +252,7 @@ groups:
       band: 4
       interests: [Haushalt, Handarbeit]
       example: Mit einem Kissen im Rücken sitze ich bequemer.
+      drawing: cushion
       alternatives: [Sofakissen, Kopfkissen]
       close: [Teppich, Matratze]
     - word: Decke
@@ -275,6 +284,7 @@ groups:
       band: 4
       interests: [Haushalt]
       example: Der Teppich im Flur rutscht.
+      drawing: rug
       boss: doormat
       alternatives: [Läufer, Fußmatte, Matte]
       close: [Vorhang, Fliesen]
@@ -286,8 +296,9 @@ groups:
       band: 3
       interests: [Haushalt, Handarbeit]
       example: Zieh bitte den Vorhang zu.
+      drawing: curtain
       boss: curtain
-      alternatives: [Gardine]
+      alternatives: [Gardine, Vorhänge, Gardinen]
       lookalikes: [Jalousie]
       close: [Tischdecke]
     - word: Jalousie
@@ -359,9 +370,10 @@ groups:
       band: 5
       interests: [Haushalt]
       example: Die Lampe neben dem Bett brennt noch.
+      drawing: table-lamp
       boss: lamp04a
       alternatives: [Tischlampe, Nachttischlampe, Leuchte]
-      lookalikes: [Glühbirne, Energiesparlampe, Laterne, Straßenlaterne]
+      lookalikes: [Glühbirne, Energiesparlampe, Laterne, Straßenlaterne, Ampel, Leuchtturm]
       close: [Kerze, Ventilator]
     - word: Stehlampe
       article: die
@@ -548,6 +560,7 @@ groups:
       band: 3
       interests: [Haushalt, Handwerk]
       example: Das Waschbecken ist verstopft.
+      drawing: washbasin
       boss: sink
       alternatives: [Becken, Waschtisch]
       visible: [Wasserhahn]
@@ -560,8 +573,10 @@ groups:
       band: 3
       interests: [Haushalt, Handwerk]
       example: Der Wasserhahn tropft seit gestern.
+      drawing: water-tap
       boss: faucet
       alternatives: [Hahn, Armatur]
+      visible: [Tropfen, Wasser]
       lookalikes: [Hahn, Pumpe]
       close: [Toilette, Handtuchhalter]
     - word: Toilettenpapier
@@ -585,6 +600,9 @@ groups:
       band: 4
       interests: [Haushalt, Meer]
       example: Ein frisches Handtuch liegt im Bad.
+      drawing: towel
+      alternatives: [Badetuch]
+      visible: [Handtuchhalter]
       close: [Seife, Schwamm]
     - word: Handtuchhalter
       article: der
@@ -681,9 +699,10 @@ groups:
       band: 3
       interests: [Haushalt, Technik]
       example: Der Staubsauger ist ziemlich laut.
+      drawing: vacuum-cleaner
       boss: shopvac
       alternatives: [Sauger]
-      visible: [Schlauch]
+      visible: [Schlauch, Rad]
       lookalikes: [putzen]
       close: [Bügeleisen, Rasenmäher]
     - word: Eimer
@@ -719,8 +738,10 @@ groups:
       band: 4
       interests: [Haushalt]
       example: Der Mülleimer ist schon wieder voll.
+      drawing: pedal-bin
       boss: garbagecan02
       alternatives: [Abfalleimer, Treteimer]
+      visible: [Banane, Papier, Tüte]
       lookalikes: [Mülltonne, Müllcontainer, Papierkorb]
       close: [Wäschekorb]
     - word: Mülltonne
@@ -731,10 +752,11 @@ groups:
       band: 3
       interests: [Haushalt]
       example: Am Dienstag stelle ich die Mülltonne raus.
+      drawing: wheelie-bin
       boss: garbagebin
       alternatives: [Tonne, Abfalltonne, Biotonne, Mülleimer]
       visible: [Rad]
-      lookalikes: [Müllwagen, Müllcontainer, Papierkorb]
+      lookalikes: [Müllwagen, Müllcontainer, Papierkorb, Eimer]
       close: [Schubkarre]
     - word: Müllcontainer
       article: der
@@ -769,6 +791,8 @@ groups:
       band: 4
       interests: [Haushalt, Technik]
       example: Die Waschmaschine schleudert gerade.
+      drawing: washing-machine
+      visible: [Wasser]
       lookalikes: [waschen, Spülmaschine]
       close: [Bügeleisen, Staubsauger]
     - word: Wäscheklammern
@@ -804,6 +828,7 @@ groups:
       band: 3
       interests: [Haushalt, Handarbeit]
       example: Vorsicht, das Bügeleisen ist noch heiß.
+      drawing: clothes-iron
       alternatives: [Plätteisen]
       visible: [Kabel]
       lookalikes: [bügeln]
@@ -816,6 +841,7 @@ groups:
       band: 2
       interests: [Haushalt, Handarbeit]
       example: Ich klappe das Bügelbrett zusammen.
+      drawing: ironing-board
       boss: ironingboard01
       alternatives: [Bügeltisch, Plättbrett]
       lookalikes: [bügeln, Tisch]
@@ -828,8 +854,9 @@ groups:
       band: 3
       interests: [Haushalt, Mode]
       example: Häng die Bluse auf einen Kleiderbügel.
+      drawing: coat-hanger
       alternatives: [Bügel]
-      visible: [Haken]
+      visible: [Haken, Holz]
       close: [Wäschekorb]
     - word: Fusselrolle
       article: die
@@ -911,6 +938,7 @@ groups:
       band: 3
       interests: [Landleben, Feste]
       example: Der Wein reift im Fass.
+      drawing: barrel
       boss: barrel01
       alternatives: [Holzfass, Weinfass, Bierfass, Tonne]
       visible: [Holz]
@@ -996,9 +1024,10 @@ groups:
       band: 4
       interests: [Haushalt]
       example: Auf der Treppe halte ich mich gut fest.
+      drawing: stairs
       boss: stairs
       alternatives: [Stiege, Stufen]
-      visible: [Geländer]
+      visible: [Geländer, Holz]
       lookalikes: [Rolltreppe]
       close: [Leiter, Aufzug]
     - word: Geländer
@@ -1069,6 +1098,7 @@ groups:
       band: 4
       interests: [Haushalt, Handwerk]
       example: Dreh bitte die Heizung höher.
+      drawing: radiator
       boss: radiator
       alternatives: [Heizkörper]
       close: [Ventilator, Herd]
@@ -1144,6 +1174,7 @@ groups:
       drawing: bellhop-bell
       boss: callbell
       alternatives: [Glocke, Tischglocke, Tischklingel]
+      visible: [Knopf]
       lookalikes: [Glocke]
       close: [Telefon]
     - word: Hausnummer
@@ -1201,9 +1232,10 @@ groups:
       band: 4
       interests: [Garten, Landleben, Handwerk]
       example: Wir plaudern über den Zaun hinweg.
+      drawing: fence
       boss: chainlinkfence
-      alternatives: [Maschendrahtzaun, Drahtzaun, Maschendraht]
-      visible: [Draht]
+      alternatives: [Maschendrahtzaun, Drahtzaun, Maschendraht, Gartenzaun, Lattenzaun, Holzzaun]
+      visible: [Draht, Holz, Bretter]
       lookalikes: [Tor, Tor (Fußball), Geländer]
       close: [Schranke]
     - word: Tor
