@@ -1,3 +1,4 @@
+import { withBorrowedVoice } from '../library/borrowedVoice';
 import { compareText } from '../library/derived';
 import { itemsWithIds, type ItemIndex } from '../library/itemIndex';
 import { isOwn } from '../library/names';
@@ -19,9 +20,9 @@ export function playableItems(
   set: Pick<SetOutline, 'patientId' | 'area' | 'itemIds'>,
   index: ItemIndex,
 ): Item[] {
-  return itemsWithIds(index, set.itemIds).filter(
-    item => isVisibleTo(set.patientId, item) && obstacleIn(set.area, item) === null,
-  );
+  return itemsWithIds(index, set.itemIds)
+    .filter(item => isVisibleTo(set.patientId, item) && obstacleIn(set.area, item) === null)
+    .map(item => withBorrowedVoice(item, index));
 }
 
 function candidatesFor(set: SetOutline, index: ItemIndex): Candidate[] {
