@@ -5,6 +5,7 @@ import { DAY_MS } from '../clock';
 import { loadLibraryItems } from '../library/loadLibrary';
 import { eraseRemovedFiles, expireUploads, removePatientMaterial } from '../media/removal';
 import { mediaPath } from '../media/store';
+import { sampleMp3 } from '../media/testing/sampleFiles';
 import type { TestClient } from '../testing/client';
 import { startTestServer, type PairedPatient, type TestServer } from '../testing/testServer';
 import { addOwnItem, addSet, allItems, itemWhere, uploadPhoto } from './testing/fixtures';
@@ -137,6 +138,43 @@ test('a waiting item joins its set with its picture, and leaves it when deleted'
     { itemIds: [...itemIds, first.id], revision: set.revision + 1 },
   ]);
   expect((await therapist.ok('GET', `/sets/${set.id}`)).waitingItemIds).toEqual([]);
+});
+
+test('an item that got its picture while the set was being edited does not stay waiting', async () => {
+  const item = await addOwnItem(therapist, { photoKey: await uploadPhoto(therapist) });
+  const itemIds = [(await apple(therapist)).id];
+  expect(await addSet(therapist, { itemIds, waitingItemIds: [item.id] })).toMatchObject({
+    itemIds: [...itemIds, item.id],
+    waitingItemIds: [],
+  });
+});
+
+test("a private photo of a library word keeps the word's voice, but another name does not", async () => {
+  const audioKey = (await therapist.upload(sampleMp3(), 'apfel.mp3')).body.key;
+  const word = await therapist.ok('PATCH', `/items/${(await apple(therapist)).id}/media`, {
+    audioKey,
+  });
+  const patientId = anna.patient.id;
+  const itemIds = [];
+  for (const text of ['Apfel', 'Boskop']) {
+    const photoKey = await uploadPhoto(therapist, patientId);
+    itemIds.push(
+      (
+        await addOwnItem(therapist, {
+          text,
+          article: 'der',
+          patientId,
+          photoKey,
+          showsItemId: word.id,
+        })
+      ).id,
+    );
+  }
+  await addSet(therapist, { itemIds, patientId, status: 'assigned' });
+  const [same, other] = (await anna.device.ok('GET', '/sets')).sets[0].items;
+  expect(same).toMatchObject({ id: itemIds[0], audioKey, speechKey: word.speechKey });
+  expect(other.audioKey).toBeNull();
+  expect(other.speechKey).not.toBe(word.speechKey);
 });
 
 test("removing a patient's material erases their files, also after a crash", async () => {

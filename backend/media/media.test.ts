@@ -139,6 +139,11 @@ describe('uploads', () => {
     expect(await refusalOf(video.subarray(0, video.length / 2))).toBe('broken_file');
     expect(await refusalOf(video.subarray(0, 100))).toBe('broken_file');
   });
+
+  test('a video without a single frame is refused', async () => {
+    const options = '-f lavfi -i testsrc=d=1 -f lavfi -i sine=d=1 -vf select=0 -c:v libvpx';
+    expect(await refusalOf(sampleRecording('webm', options))).toBe('broken_file');
+  });
 });
 
 test('without ffmpeg, a recording is kept as it came', async () => {

@@ -103,7 +103,9 @@ export async function convertRecording(
   if (kind === 'video') {
     const picture = `-map 0:V:0 -vf fps=30,${FIT_960} -pix_fmt yuv420p -c:v libx264 -preset veryfast`;
     await encode(source, picture, target);
-    checkLength(container, seconds, (await probe(target, 'mov')).seconds);
+    const result = await probe(target, 'mov');
+    // A video that was stopped before its first frame comes out as sound alone.
+    checkLength(container, seconds, result.kind === 'video' ? result.seconds : 0);
   } else {
     const samples = await listenTo(source);
     checkLength(container, seconds, samples.length / LISTENING_RATE);

@@ -10,6 +10,7 @@ import { timestamp } from '../clock';
 import { lockTherapist, markChanged } from '../db/markChanged';
 import { parsePatch } from '../http/input';
 import { idTaken, invalidInput, RefusalError } from '../http/refusal';
+import { admitWaitingItems } from '../items/waitingItems';
 import { itemIndexFor } from '../items/therapistItems';
 import { requireOwnPatient } from '../patients/records';
 import type { Services } from '../services';
@@ -92,7 +93,12 @@ async function saveSet(
     throw idTaken();
   }
   await markChanged(db, therapistId);
-  return set;
+  if (set.waitingItemIds.length === 0) {
+    return set;
+  }
+  // A picture may have arrived while the set was being edited.
+  await admitWaitingItems(services, therapistId);
+  return requireOwnSet(db, therapistId, set.id);
 }
 
 export function createSet(
