@@ -191,7 +191,7 @@ groups:
       stress: 1
       ipa: ˈananas
       band: 2
-      interests: [Einkaufen, Kochen, Reisen]
+      interests: [Einkaufen, Kochen]
       example: Eine reife Ananas riecht süß.
       drawing: pineapple
       broader: [Obst]
@@ -1401,7 +1401,7 @@ groups:
       stress: 2
       ipa: ʃpaˈɡɛti
       band: 3
-      interests: [Kochen, Reisen]
+      interests: [Kochen]
       example: Heute koche ich Spaghetti mit Tomatensoße.
       drawing: spaghetti
       boss: spaghetti01
@@ -1428,7 +1428,7 @@ groups:
       stress: 1
       ipa: ˈzuːʃi
       band: 1
-      interests: [Reisen, Kochen]
+      interests: [Kochen]
       example: In Japan habe ich zum ersten Mal Sushi probiert.
       drawing: sushi
       broader: [Lebensmittel]
@@ -1453,7 +1453,7 @@ groups:
       stress: 1
       ipa: ˈfʁyːlɪŋsˌʁɔlə
       band: 1
-      interests: [Kochen, Reisen]
+      interests: [Kochen]
       example: Die Frühlingsrolle ist mit Gemüse gefüllt.
       boss: springroll
       broader: [Lebensmittel]
@@ -1465,7 +1465,7 @@ groups:
       stress: 1
       ipa: ˈpɪtsa
       band: 4
-      interests: [Kochen, Reisen, Fußball]
+      interests: [Kochen, Fußball]
       example: Heute Abend bestellen wir eine Pizza.
       drawing: pizza
       boss: pizza
@@ -1495,7 +1495,7 @@ groups:
       stress: 1
       ipa: ˈhamˌbʊʁɡɐ
       band: 2
-      interests: [Kochen, Reisen]
+      interests: [Kochen]
       example: Der Hamburger passt kaum in den Mund.
       drawing: hamburger
       alternatives: [Burger, Cheeseburger]
@@ -1509,7 +1509,7 @@ groups:
       stress: 1
       ipa: ˈhɔtˌdɔk
       band: 1
-      interests: [Fußball, Reisen]
+      interests: [Fußball]
       example: Vor dem Stadion esse ich einen Hotdog.
       drawing: hot-dog
       alternatives: [Hot Dog]
@@ -1522,7 +1522,7 @@ groups:
       stress: 1
       ipa: ˈzɛntvɪtʃ
       band: 2
-      interests: [Reisen, Kochen]
+      interests: [Kochen]
       example: Für die Zugfahrt mache ich mir ein Sandwich.
       drawing: sandwich
       alternatives: [belegtes Brot, Butterbrot, Stulle, Toast]

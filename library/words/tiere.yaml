@@ -399,7 +399,7 @@ groups:
       stress: 2
       ipa: flaˈmɪŋɡo
       band: 1
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Der Flamingo schläft auf einem Bein.
       drawing: flamingo
       boss: flamingo
@@ -424,7 +424,7 @@ groups:
       stress: 1
       ipa: ʃtʁaʊ̯s
       band: 1
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Der Strauß kann nicht fliegen, aber schnell laufen.
       alternatives: [Vogel Strauß]
       broader: [Vogel]
@@ -437,7 +437,7 @@ groups:
       stress: 1
       ipa: ˈkoːlibʁi
       band: 1
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Der Kolibri steht schwirrend in der Luft.
       broader: [Vogel]
       close: [Papagei, Pfau]
@@ -521,7 +521,7 @@ groups:
       stress: 1
       ipa: ˈʁɛnˌtiːɐ̯
       band: 1
-      interests: [Tiere, Reisen, Feste]
+      interests: [Tiere, Feste]
       example: Das Rentier scharrt im Schnee nach Moos.
       alternatives: [Ren]
       broader: [Tier]
@@ -644,7 +644,7 @@ groups:
       stress: 1
       ipa: ˈløːvə
       band: 3
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Der Löwe döst im Schatten.
       boss: lion
       broader: [Tier]
@@ -668,7 +668,7 @@ groups:
       stress: 2
       ipa: ɡiˈʁafə
       band: 2
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Die Giraffe erreicht die höchsten Blätter.
       drawing: giraffe
       boss: giraffe
@@ -680,7 +680,7 @@ groups:
       stress: 1
       ipa: ˈtseːbʁa
       band: 2
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Jedes Zebra hat sein eigenes Muster.
       drawing: zebra
       boss: zebra
@@ -692,7 +692,7 @@ groups:
       stress: 1
       ipa: ˈnaːsˌhɔʁn
       band: 1
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Das Nashorn steht unter strengem Schutz.
       drawing: rhinoceros
       boss: rhinoceros02
@@ -706,7 +706,7 @@ groups:
       stress: 1
       ipa: ˈniːlˌpfeːɐ̯t
       band: 1
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Das Nilpferd liegt den ganzen Tag im Fluss.
       drawing: hippopotamus
       boss: hippopotamus
@@ -720,7 +720,7 @@ groups:
       stress: 3
       ipa: leoˈpaʁt
       band: 1
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Der Leopard ruht auf einem Ast.
       drawing: leopard
       alternatives: [Gepard, Jaguar]
@@ -734,7 +734,7 @@ groups:
       stress: 2
       ipa: ɡaˈtsɛlə
       band: 1
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Die Gazelle flieht in weiten Sprüngen.
       alternatives: [Antilope]
       broader: [Tier]
@@ -746,7 +746,7 @@ groups:
       stress: 1
       ipa: ˈvaʁtsn̩ˌʃvaɪ̯n
       band: 1
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Das Warzenschwein kniet sich zum Fressen hin.
       alternatives: [Wildschwein]
       broader: [Schwein]
@@ -759,7 +759,7 @@ groups:
       stress: 1
       ipa: ˈafə
       band: 3
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Der Affe klettert flink am Seil hoch.
       drawing: monkey
       boss: chimpanzee
@@ -798,7 +798,7 @@ groups:
       stress: 1
       ipa: ˈtiːɡɐ
       band: 3
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Der Tiger schleicht durch das hohe Gras.
       drawing: tiger
       boss: tiger02
@@ -825,7 +825,7 @@ groups:
       stress: 1
       ipa: ˈlaːma
       band: 1
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Wenn sich das Lama ärgert, spuckt es.
       drawing: llama
       alternatives: [Alpaka]
@@ -849,7 +849,7 @@ groups:
       stress: 2
       ipa: koˈaːla
       band: 1
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Der Koala verschläft fast den ganzen Tag.
       alternatives: [Koalabär]
       broader: [Tier]
@@ -912,7 +912,7 @@ groups:
       stress: 1
       ipa: ˈbʏfl̩
       band: 1
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Der Büffel grast in der Prärie.
       drawing: bison
       alternatives: [Bison, Wisent]
@@ -1013,7 +1013,7 @@ groups:
       stress: 3
       ipa: kʁokoˈdiːl
       band: 2
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Das Krokodil lauert im flachen Wasser.
       drawing: crocodile
       boss: alligator
@@ -1039,7 +1039,7 @@ groups:
       stress: 1
       ipa: ˈleːɡuaːn
       band: 1
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Der Leguan liegt unter der Wärmelampe.
       alternatives: [Echse]
       broader: [Tier]
@@ -1409,7 +1409,7 @@ groups:
       stress: 2
       ipa: skɔʁˈpi̯oːn
       band: 1
-      interests: [Tiere, Reisen]
+      interests: [Tiere]
       example: Der Skorpion hat einen giftigen Stachel.
       drawing: scorpion
       broader: [Tier]

@@ -23,7 +23,8 @@ export const patient = {
   sources: {
     title: 'Quellen',
     builtIn: 'In der App enthalten',
-    drawings: 'Zeichnungen: Noto Emoji von Google (Apache 2.0)',
+    drawings:
+      'Zeichnungen: Noto Emoji von Google (Apache 2.0). Einige hat ein Sprachmodell gezeichnet.',
     voice: 'Computerstimme: eSpeak NG (GPL 3.0)',
     interface: 'Schrift: Inter (SIL OFL 1.1). Symbole: Material Design Icons (Apache 2.0)',
     catalogue:
