@@ -6,8 +6,6 @@ import { AppText } from '../common/AppText';
 
 const HEIGHT = 130;
 const SLOTS = 8;
-/** The library draws every bar this far to the right. */
-const BAR_OFFSET = 6;
 const BAR_SHARE = 0.66;
 
 export interface Bar {
@@ -51,7 +49,7 @@ export function Bars({ bars, most, color, caption }: BarsProps): ReactElement {
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <Ticks labels={bars.map(({ value }) => value ?? '–')} />
-        <View aria-hidden style={styles.plot}>
+        <View aria-hidden style={[styles.plot, { marginHorizontal: gap / 2 }]}>
           {width > 0 && (
             <BarChart
               data={bars.map(({ value }) => ({ value: value ?? 0 }))}
@@ -60,7 +58,7 @@ export function Bars({ bars, most, color, caption }: BarsProps): ReactElement {
               width={width}
               barWidth={slot - gap}
               spacing={gap}
-              initialSpacing={gap / 2}
+              initialSpacing={0}
               endSpacing={0}
               frontColor={color}
               barBorderTopLeftRadius={6}
@@ -84,7 +82,7 @@ export function Bars({ bars, most, color, caption }: BarsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  plot: { height: HEIGHT + 4, marginLeft: -BAR_OFFSET, overflow: 'hidden' },
+  plot: { height: HEIGHT + 4, overflow: 'hidden' },
   ticks: { flexDirection: 'row' },
   tick: {
     width: `${100 / SLOTS}%`,
