@@ -61,11 +61,7 @@ export function MouthPanel({
             onError={onVideoError}
           />
         )}
-        {isDrawn && (
-          <AppText variant="muted" style={styles.caption}>
-            {t('exercise.animation')}
-          </AppText>
-        )}
+        {isDrawn && <AppText style={styles.caption}>{t('exercise.animation')}</AppText>}
       </View>
       {trial.task !== 'speak' && (
         <ActionButton
