@@ -351,9 +351,18 @@ test('saving keeps a level and a photo that another device has added meanwhile',
   const photoKey = (await therapist.client.upload(await samplePhoto())).body.key;
   await therapist.client.ok('PATCH', `/items/${id}/media`, { photoKey });
   await therapist.client.ok('PATCH', `/sets/${set.id}`, { difficulty: 2 });
+  // The saved set arrives while the save still waits for the patient.
+  await page.route(
+    `**/patients/${patient.id}`,
+    async route => {
+      await page.waitForTimeout(300);
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await leaveBy(page, button(page, 'Speichern').click());
   expect(await setsOf(therapist, patient)).toMatchObject([
-    { difficulty: 2, itemIds: [...set.itemIds, id, (await therapist.item('Brot')).id] },
+    { difficulty: 2, itemIds: [...set.itemIds, (await therapist.item('Brot')).id, id] },
   ]);
 });
 

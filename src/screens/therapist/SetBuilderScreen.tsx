@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useIsMutating, useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { obstacleIn } from '../../../domain/sets/playability';
@@ -21,10 +21,13 @@ function SetLoader({ route, navigation }: TherapistScreenProps<'SetBuilder'>): R
   const set = useQuery({ ...setQuery(setId ?? 'new'), enabled: setId !== undefined });
   const stored = useStoredEdits<KeptEdits>(patientId, `set/${setId ?? 'new'}`);
   const saved = setId === undefined ? null : set.data;
+  // The workbench must stay until its save has ended, or it would never go on to the next screen.
+  const isSaving = useIsMutating() > 0;
 
   // An item made on another device would otherwise look deleted, and saving would drop it.
   // One photographed there would look as if it still waited.
   const isIndexBehind =
+    !isSaving &&
     index.data !== undefined &&
     index.dataUpdatedAt < set.dataUpdatedAt &&
     (saved?.waitingItemIds.some(id => !index.data?.byId.has(id)) ||
