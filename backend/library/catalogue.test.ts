@@ -70,7 +70,9 @@ describe('words', () => {
     wordEntries.filter(isFaulty).map(entry => entry.word);
 
   test('the syllables join to the word', () => {
-    expect(wordsWhere(e => e.split.replaceAll('-', '').replaceAll('=', '-') !== e.word)).toEqual([]);
+    expect(wordsWhere(e => e.split.replaceAll('-', '').replaceAll('=', '-') !== e.word)).toEqual(
+      [],
+    );
   });
 
   test('the stress is on one of its syllables', () => {

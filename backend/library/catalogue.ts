@@ -4,11 +4,7 @@ import type { Item, ItemType } from '../../domain/model/item';
 import { newItem, type ItemFacts } from '../items/newItem';
 import { recipeKey } from '../media/recipes';
 import { sceneOfDrawing } from '../media/scene';
-import {
-  entriesIn,
-  type CatalogueFile,
-  type Placed,
-} from './catalogueFiles';
+import { entriesIn, type CatalogueFile, type Placed } from './catalogueFiles';
 import {
   phraseSchema,
   sentenceSchema,
@@ -35,7 +31,10 @@ export interface LibraryEntry {
 }
 
 // Relations name the same few words thousands of times.
-const ids = new LRUCache<string, string>({ max: 4000, memoMethod: name => uuidV5(name, ID_NAMESPACE) });
+const ids = new LRUCache<string, string>({
+  max: 4000,
+  memoMethod: name => uuidV5(name, ID_NAMESPACE),
+});
 
 export function libraryId(type: ItemType, key: string): string {
   return ids.memo(`${type}:${key}`);

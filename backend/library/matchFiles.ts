@@ -75,7 +75,11 @@ function germanMatcher(entries: readonly LibraryEntry[]): Matcher {
     const article = ARTICLES.find(candidate => candidate === first.toLowerCase());
     const bare = likeliest(named(name), name);
     const item =
-      bare ?? likeliest(named(rest).filter(entry => entry.item.article === article), rest);
+      bare ??
+      likeliest(
+        named(rest).filter(entry => entry.item.article === article),
+        rest,
+      );
     if (!field || !item) {
       return null;
     }

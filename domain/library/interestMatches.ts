@@ -52,7 +52,9 @@ function findMatches(folded: string, index: ItemIndex): InterestMatches {
   const plain = withoutUmlauts(folded);
   const patterns = contentWords(plain).map(word => patternFor(word, SHORTEST_WORD_START));
   const isNamedIn = (text: string): boolean => patterns.some(pattern => pattern.test(text));
-  const named = index.items.filter(item => isNamedIn(plainNameOf(item)) || namesOf(item).includes(folded));
+  const named = index.items.filter(
+    item => isNamedIn(plainNameOf(item)) || namesOf(item).includes(folded),
+  );
   const namedIds = new Set(named.map(item => item.id));
   for (const item of named) {
     add(item, LOOSENESS.named);

@@ -81,7 +81,7 @@ function splitAtCommas(cell: string, isKnown: (text: string) => boolean): string
     (parts.some(part => !isSingleWord(part)) || /,\s*(bitte|danke)\W+$/.test(cell)) &&
     parts.slice(1).some(part => /^\p{Ll}/u.test(part));
   const pieces: string[] = [];
-  for (let start = 0; start < parts.length; ) {
+  for (let start = 0; start < parts.length;) {
     let end = Math.min(parts.length, start + 1 + MOST_COMMAS_IN_PHRASE);
     while (end > start + 1 && !isKnown(parts.slice(start, end).join(', '))) {
       end--;

@@ -22,7 +22,10 @@ it('leaves the article in a phrase, and a word that only begins like one', () =>
 it("splits a word's alternatives at commas too, and a phrase's only at lines", () => {
   const alternatives = 'ja, bitte\r\n\ngern ';
   expect(sent({ text: 'a', alternatives }).alternatives).toEqual(['ja', 'bitte', 'gern']);
-  expect(sent({ text: 'a', type: 'phrase', alternatives }).alternatives).toEqual(['ja, bitte', 'gern']);
+  expect(sent({ text: 'a', type: 'phrase', alternatives }).alternatives).toEqual([
+    'ja, bitte',
+    'gern',
+  ]);
 });
 
 it('sends no questions once a text has become a sentence', () => {

@@ -27,7 +27,11 @@ export interface OwnItemForm {
   questions: { id: string; prompt: string; answer: boolean }[];
 }
 
-export function emptyForm(id: string, patientId: string | null, isOwnerChosen: boolean): OwnItemForm {
+export function emptyForm(
+  id: string,
+  patientId: string | null,
+  isOwnerChosen: boolean,
+): OwnItemForm {
   return {
     id,
     patientId,

@@ -61,13 +61,15 @@ function findKnown(entry: string, patientId: string | null, index: ItemIndex): I
   const preference = (item: Item): number =>
     Number(item.text === text) * 4 + Number(item.photoKey !== null) * 2 + Number(isOwn(item));
   const bare = withoutArticle(entry);
-  return [...new Set([entry, bare, bare.replace(SYLLABLE_MARK, '')].map(foldText))]
-    .flatMap(name => itemsByName(index).get(name) ?? [])
-    .filter(item => isVisibleTo(patientId, item))
-    // Another article makes another word: der Leiter, die Leiter.
-    .filter(item => article === null || item.article === null || item.article === article)
-    .filter(item => article === null || (item.wordClass ?? 'noun') === 'noun')
-    .sort((a, b) => preference(b) - preference(a) || compareText(a.id, b.id))[0];
+  return (
+    [...new Set([entry, bare, bare.replace(SYLLABLE_MARK, '')].map(foldText))]
+      .flatMap(name => itemsByName(index).get(name) ?? [])
+      .filter(item => isVisibleTo(patientId, item))
+      // Another article makes another word: der Leiter, die Leiter.
+      .filter(item => article === null || item.article === null || item.article === article)
+      .filter(item => article === null || (item.wordClass ?? 'noun') === 'noun')
+      .sort((a, b) => preference(b) - preference(a) || compareText(a.id, b.id))[0]
+  );
 }
 
 /** Reads a pasted word list into known items and texts for new own items. */
