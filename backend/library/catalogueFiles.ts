@@ -4,6 +4,7 @@ import path from 'node:path';
 import { load } from 'js-yaml';
 import { array, type Schema } from 'yup';
 import { PACKAGE_ROOT } from '../packageRoot';
+import { compileQuickCheck } from '../quickCheck';
 import { fileSchema } from './catalogueSchema';
 
 export const CATALOGUE_FOLDER = path.join(PACKAGE_ROOT, 'library');
@@ -37,13 +38,16 @@ export function entriesIn<Entry>(
   section: string,
   schema: Schema<Entry>,
 ): Placed<Entry>[] {
+  const isClean = compileQuickCheck(schema);
   return files
     .filter(file => file.name.startsWith(section))
     .flatMap(({ name, yaml }) => {
       const { category, groups } = checked(fileSchema, load(yaml, { filename: name }), name);
       return Object.entries(groups).flatMap(([group, entries]) =>
         checked(array().required(), entries, `${name}, ${group}`).map((entry, index) => ({
-          entry: checked(schema, entry, `${name}, ${group}, entry ${index + 1}`),
+          entry: isClean(entry)
+            ? (entry as Entry)
+            : checked(schema, entry, `${name}, ${group}, entry ${index + 1}`),
           category,
           group,
         })),

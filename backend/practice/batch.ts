@@ -10,7 +10,7 @@ import {
 } from '../../domain/schemas/session';
 import { isRecord, parseInput } from '../http/input';
 import { invalidInput, RefusalError } from '../http/refusal';
-import { compileQuickCheck } from './quickCheck';
+import { compileQuickCheck } from '../quickCheck';
 
 export interface CheckedBatch {
   sessions: SessionInput[];

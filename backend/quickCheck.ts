@@ -7,7 +7,7 @@ function size(value: unknown): number {
   return typeof value === 'number' ? value : (value as string | unknown[]).length;
 }
 
-function compileRule({ name, params = {} }: Rule): Check {
+function compileRule({ name, params = {} }: Rule, schema: Schema): Check {
   const { min, max, regex } = params;
   if (name === 'min' && typeof min === 'number') {
     return value => size(value) >= min;
@@ -20,6 +20,12 @@ function compileRule({ name, params = {} }: Rule): Check {
   }
   if (name === 'string_case') {
     return value => value === (value as string).toLowerCase();
+  }
+  if (name === 'trim') {
+    return value => value === (value as string).trim();
+  }
+  if (name === 'noUnknown' && schema instanceof ObjectSchema) {
+    return value => Object.keys(value as object).every(key => Object.hasOwn(schema.fields, key));
   }
   if (name === 'required') {
     return value => value !== '';
@@ -54,7 +60,7 @@ export function compileQuickCheck(schema: Schema): Check {
   const checks: Check[] = [
     isPrimitive ? value => typeof value === type : value => schema.isType(value),
     ...(oneOf.length > 0 ? [(value: unknown) => oneOf.includes(value)] : []),
-    ...tests.map(compileRule),
+    ...tests.map(rule => compileRule(rule, schema)),
     ...compileContents(schema),
   ];
   return value => {
