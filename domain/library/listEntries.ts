@@ -1,12 +1,7 @@
-import { foldText, withoutArticle } from '../language/spelling';
+import { withoutArticle } from '../language/spelling';
+import type { Item } from '../model/item';
+import { listRows } from './listRows';
 
-const WORD_HEADER =
-  /^(wort|woerter|worte|wortliste|woerterliste|wortschatz|begriffe?|zielwort|zielwoerter|uebungswoerter|items?|words?)$/;
-const ARTICLE_HEADER = /^(artikel|genus)$/;
-const ROWS_BEFORE_HEADER = 5;
-
-const LINE_BREAK = /[\r\n\v\f\u0085\u2028\u2029]+/;
-const CELL = /(?:^|[\t;|]) *(?:"((?:[^"]|"")*)" *(?=[\t;|]|$)|([^\t;|]*))/g;
 /** Word's bullets arrive as private-use characters, or as a lone "o". */
 const LIST_MARK =
   /^(?:[\s\p{S}\p{Co}•◦‣⁃·*§–—-]+|\(?\d+[.)]+(?!\d)|\d+ [–-] |\(?[a-z][.)]\s|o\s|\[[ x]?\])+/u;
@@ -16,6 +11,10 @@ const LONE_ARTICLE = /^(der|die|das)$/i;
 const PLURAL_ENDING = /, *[-–](e|n|en|nen|er|s|se)?(?= *(,|$))/g;
 const WORD_GAP = / [-–—/·•] /;
 const SENTENCE_END = /[.!?…]$/;
+const WORD_WITH_ARTICLE = /((der|die|das) )?\S+/gi;
+const FEWEST_SPACED_NOUNS = 3;
+
+type FindItem = (text: string) => Item | undefined;
 
 function tidy(text: string): string {
   const unmarked = text.trim().replace(LIST_MARK, '').trim();
@@ -27,38 +26,6 @@ function tidy(text: string): string {
     .replace(PLURAL_ENDING, '')
     .replace(/\s+/g, ' ')
     .trim();
-}
-
-function cellsOf(line: string): string[] {
-  // Without the space, an empty first cell would swallow the second.
-  return [...` ${line}`.matchAll(CELL)].map(
-    ([, quoted, bare = '']) => quoted?.replace(/""/g, '"') ?? bare,
-  );
-}
-
-/** Below a header such as "Nr.;Artikel;Wort;Thema", only the words and their articles count. */
-function bodyRows(lines: string[]): string[][] {
-  const isHeader = (cell: string): boolean => WORD_HEADER.test(foldText(cell));
-  for (const [position, line] of lines.slice(0, ROWS_BEFORE_HEADER).entries()) {
-    const columnsOf = /[\t;|]/.test(line) ? cellsOf : (row: string): string[] => row.split(',');
-    const header = columnsOf(line);
-    const wordColumn = header.findIndex(isHeader);
-    const body = lines.slice(position + 1);
-    if (wordColumn >= 0 && header.filter(cell => cell.trim() !== '').length === 1) {
-      return body.map(cellsOf);
-    }
-    // A spreadsheet pads a title above the header with empty cells.
-    const isTitle = (row: string): boolean => columnsOf(row).filter(cell => cell.trim()).length < 2;
-    if (wordColumn >= 0 && lines.slice(0, position).every(isTitle)) {
-      const articleColumn = header.findIndex(cell => ARTICLE_HEADER.test(foldText(cell)));
-      // Without rows, only a second known heading tells a header from a list that begins with "Wort".
-      const isTable = body.length > 0 || articleColumn >= 0;
-      if (isTable && body.every(row => columnsOf(row).length > wordColumn)) {
-        return body.map(columnsOf).map(row => [row[articleColumn] ?? '', row[wordColumn] ?? '']);
-      }
-    }
-  }
-  return lines.map(cellsOf);
 }
 
 export function isSingleWord(text: string): boolean {
@@ -109,18 +76,26 @@ function withoutLabel(cell: string): string {
   return cell.endsWith(':') || !SENTENCE_END.test(cell) ? tidy(cell.replace(/^[^:]*:/, '')) : cell;
 }
 
+/** Parts "Apfel Birne Banane". Two nouns stay together, as "Tasse Kaffee" is a phrase. */
+function splitAtSpaces(piece: string, find: FindItem): string[] {
+  const words: string[] = piece.match(WORD_WITH_ARTICLE) ?? [];
+  const others = words.filter(word => find(word)?.wordClass !== 'noun');
+  const isList =
+    words.length - others.length >= FEWEST_SPACED_NOUNS &&
+    others.every(word => /^\p{Lu}\p{Ll}/u.test(withoutArticle(word)));
+  return isList && !find(piece) ? words : [piece];
+}
+
 /** The entries of a list as it comes from Word or Excel, without its marks, numbers and header. */
-export function listEntries(pasted: string, isKnown: (text: string) => boolean): string[] {
-  const lines = pasted
-    .normalize('NFKC')
-    .replace(/[\p{Cf}\p{Cc}]/gu, mark => (/[\t-\r\u0085]/.test(mark) ? mark : ''))
-    .split(LINE_BREAK)
-    .filter(line => /\p{L}/u.test(line) && !/^\s*(sep=.$|# )/.test(line));
-  return bodyRows(lines).flatMap(cells =>
+export function listEntries(pasted: string, find: FindItem): string[] {
+  const isKnown = (text: string): boolean => find(text) !== undefined;
+  return listRows(pasted).flatMap(cells =>
     withArticlesJoined(
       cells
+        .flatMap(cell => (isKnown(tidy(cell)) ? cell : cell.split('\n')))
         .flatMap(cell => splitAtGaps(cell, isKnown))
         .flatMap(cell => (isKnown(cell) ? cell : splitAtCommas(withoutLabel(cell), isKnown)))
+        .flatMap(piece => splitAtSpaces(piece, find))
         .filter(piece => /\p{L}/u.test(piece) && !/^(o|[a-z][.)])$/.test(piece)),
     ),
   );

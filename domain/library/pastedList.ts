@@ -79,7 +79,7 @@ export function readPastedList(pasted: string, set: PasteTarget, index: ItemInde
     return { ...list, refusal: 'listTooLong' };
   }
   const find = (entry: string): Item | undefined => findKnown(entry, set.patientId, index);
-  const entries = listEntries(pasted, entry => find(entry) !== undefined);
+  const entries = listEntries(pasted, find);
   if (entries.some(entry => entry.length > PASTE_LIMITS.entry)) {
     return { ...list, refusal: 'entryTooLong' };
   }

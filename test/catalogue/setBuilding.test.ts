@@ -174,6 +174,10 @@ test.each([
   'Artikel,Wort\nder.,Apfel.\nder.,Käse.\n,Bello.',
   'Nr.;Artikel;Wort;Thema\n1;der;Ａｐｆｅｌ;Obst\n2;der;Käse.;Essen\n3;;Ｂｅｌｌｏ;Tiere',
   '\uFEFFWort\r\n\r\n"Apfel"\t\r\nKa\u0308se \r\nBello\r\nApfel\r\n',
+  'Wort\tNotiz\r\nApfel\t"sicher\nam Montag geübt"\r\nKäse\t\r\nBello\tihr Hund\r\n',
+  'Notiz,Wort\n"rot, süß",Apfel\n"mild,\naus Holland",Käse\n,Bello',
+  '"Apfel\nKäse\nBello"\r\n',
+  'Wort;Genus\nApfel;m\nKäse;m\nBello;',
   'Wortliste:\n1. der Apfel\n• Käse\n- Bello',
 ])('pasted list %# reads like a clean one', pasted => {
   const { entries } = readPastedList(pasted, { patientId: null, itemIds: [] }, seed.index);
@@ -182,6 +186,18 @@ test.each([
     { item: { text: 'Käse' } },
     { kind: 'new', text: 'Bello' },
   ]);
+});
+
+test.each([
+  ['Apfel  Birne die Banane Bello', ['Apfel', 'Birne', 'Banane', 'Bello']],
+  ['apfel birne KAESE', ['Apfel', 'Birne', 'Käse']],
+  ['Tasse Kaffee', ['Tasse Kaffee']],
+  ['Tasse Kaffee mit Milch', ['Tasse Kaffee mit Milch']],
+  ['TASSE KAFFEE MIT MILCH', ['TASSE KAFFEE MIT MILCH']],
+  ['"Ich habe\nDurst"', ['Ich habe Durst.']],
+])('the pasted cell %j gives %j', (pasted, texts) => {
+  const { entries } = readPastedList(pasted, { patientId: null, itemIds: [] }, seed.index);
+  expect(entries.map(entry => (entry.kind === 'new' ? entry : entry.item).text)).toEqual(texts);
 });
 
 test('a pasted header without rows adds nothing', () => {
