@@ -31,8 +31,8 @@ export default {
     rate = value;
   },
   async speak(text: string) {
-    const utteranceId = synthesiser.spoken.push({ text, voiceId, rate });
     await new Promise(resolve => setImmediate(resolve));
+    const utteranceId = synthesiser.spoken.push({ text, voiceId, rate });
     events.emit('tts-start', { utteranceId });
     events.emit('tts-finish', { utteranceId });
     return utteranceId;
